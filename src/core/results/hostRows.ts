@@ -1,0 +1,73 @@
+import { NO_DETAILS, type Device, type DeviceDetails } from '../devices/device';
+import type { PortEntry } from '../ports/portSet';
+import type { Scan } from '../scanning/scan';
+import { listAddresses, toNumber } from '../targets/addresses';
+import { requireTarget } from '../targets/parseTarget';
+import type { HostResult } from './host';
+
+/** A scan with all that is stored about it: every finished address, and its project's devices. */
+export interface ScanRecord {
+  scan: Scan;
+  hosts: HostResult[];
+  devices: Device[];
+}
+
+/** An active host as lists and reports show it. */
+export interface HostRow {
+  ip: string;
+  /** The user's name for the device, or else the looked-up one. */
+  name: string | null;
+  /** In ascending order. */
+  open: PortEntry[];
+  isPhone: boolean;
+  host: HostResult;
+  details: DeviceDetails;
+}
+
+export const HOST_ORDERS = ['ip', 'name', 'openPorts'] as const;
+export type HostOrder = (typeof HOST_ORDERS)[number];
+
+/** The active hosts of a scan, in IP order. */
+export function hostRows({ scan, hosts, devices }: ScanRecord): HostRow[] {
+  const detailsByIp = new Map(devices.map((device) => [device.ip, device]));
+  const entries = new Map(scan.portsSnapshot.map((entry) => [entry.port, entry]));
+  return hosts
+    .filter((host) => host.active)
+    .map((host) => ({ host, rank: toNumber(host.ip) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ host }) => {
+      const details = detailsByIp.get(host.ip) ?? NO_DETAILS;
+      return {
+        ip: host.ip,
+        name: details.name ?? host.name,
+        open: host.openPorts.flatMap((port) => entries.get(port) ?? []).sort((a, b) => a.port - b.port),
+        isPhone: host.ip === scan.phoneAddress,
+        host,
+        details,
+      };
+    });
+}
+
+/** The devices in a scan's range that have anything recorded, left-out and silent ones included. */
+export function devicesOf({ scan, devices }: ScanRecord): Device[] {
+  const recorded = devices.filter(
+    (device) =>
+      device.name || device.manufacturer || device.note || device.tags.length > 0 || device.neverProbe,
+  );
+  const byIp = new Map(recorded.map((device) => [device.ip, device]));
+  return listAddresses(requireTarget(scan.targetInput)).flatMap((ip) => byIp.get(ip) ?? []);
+}
+
+export const countOpenPorts = (rows: readonly HostRow[]) =>
+  rows.reduce((sum, row) => sum + row.open.length, 0);
+
+const names = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+
+/** Takes rows in IP order, which settles ties. Blank names come last, and the most open ports first. */
+export function sortRows(rows: readonly HostRow[], order: HostOrder): readonly HostRow[] {
+  if (order === 'ip') return rows;
+  if (order === 'openPorts') return [...rows].sort((a, b) => b.open.length - a.open.length);
+  return [...rows].sort((a, b) =>
+    a.name && b.name ? names.compare(a.name, b.name) : Number(!a.name) - Number(!b.name),
+  );
+}

@@ -1,0 +1,120 @@
+import type { NameResolver } from '../../services/nameResolver';
+import { createQueue, within } from '../async';
+import type { HostResult, PortState } from '../results/host';
+import { listAddresses } from '../targets/addresses';
+import { requireTarget } from '../targets/parseTarget';
+import type { Finding } from './addressCheck';
+import { ProbeTimes } from './estimates';
+import type { Scan } from './scan';
+import type { ScanStore } from './scanStore';
+
+const NAME_LIMIT_MS = 1000;
+
+interface RecorderJob {
+  store: ScanStore;
+  nameResolver?: NameResolver;
+  onStored(host: HostResult): void;
+  onFailure(): void;
+}
+
+/** Names and stores findings beside the sweep, which never waits for it, and keeps the scan's figures. */
+export class Recorder {
+  readonly times: ProbeTimes;
+  /** In the target's order, each with its index there. */
+  readonly unfinished: Map<string, number>;
+  failed = false;
+
+  private readonly addressCount: number;
+  private readonly inTurn = createQueue();
+  private readonly writes: Promise<void>[] = [];
+
+  constructor(
+    /** As stored. */
+    public scan: Scan,
+    stored: readonly HostResult[],
+    private readonly job: RecorderJob,
+  ) {
+    const addresses = listAddresses(requireTarget(scan.targetInput));
+    this.addressCount = addresses.length;
+    this.unfinished = new Map(addresses.map((ip, index) => [ip, index]));
+    for (const ip of [...scan.leftOut, ...stored.map((host) => host.ip)]) this.unfinished.delete(ip);
+    this.times = new ProbeTimes(scan.avgProbeMs, stored.length * scan.portsSnapshot.length);
+  }
+
+  add(finding: Finding) {
+    this.track(async () => {
+      const host = await this.describe(finding);
+      await this.inTurn(async () => {
+        const { id, probedHosts, activeHosts } = this.scan;
+        const figures = { probedHosts: probedHosts + 1, activeHosts: activeHosts + Number(host.active) };
+        await this.finish([host.ip], figures, (changes) =>
+          this.job.store.addHost(id, host, finding.ports, changes),
+        );
+        this.job.onStored(host);
+      });
+    });
+  }
+
+  leaveOut(addresses: string[]) {
+    this.track(() =>
+      this.inTurn(() => {
+        const { id, leftOut, totalHosts } = this.scan;
+        const figures = { leftOut: [...leftOut, ...addresses], totalHosts: totalHosts - addresses.length };
+        return this.finish(addresses, figures, (changes) => this.job.store.update(id, changes));
+      }),
+    );
+  }
+
+  /** Resolves when all that was handed over so far is stored, or has failed. */
+  flush = () => Promise.all(this.writes);
+
+  private track(write: () => Promise<void>) {
+    this.writes.push(
+      write().catch(() => {
+        this.failed = true;
+        this.job.onFailure();
+      }),
+    );
+  }
+
+  private async finish(
+    addresses: string[],
+    figures: Partial<Scan>,
+    write: (changes: Partial<Scan>) => Promise<void>,
+  ) {
+    const changes = {
+      ...figures,
+      nextIndex: this.lowestIndexBut(addresses),
+      avgProbeMs: this.times.avgMs,
+      lastRunAt: Date.now(),
+    };
+    await write(changes);
+    this.scan = { ...this.scan, ...changes };
+    for (const ip of addresses) this.unfinished.delete(ip);
+  }
+
+  private lowestIndexBut(addresses: string[]): number {
+    for (const [ip, index] of this.unfinished) if (!addresses.includes(ip)) return index;
+    return this.addressCount;
+  }
+
+  private async describe({ ip, caveat, ports }: Finding): Promise<HostResult> {
+    const inState = (wanted: PortState) =>
+      ports.filter(({ state }) => state === wanted).map(({ port }) => port);
+    const active = ports.some(({ state }) => state !== 'timeout');
+    const { nameResolver } = this.job;
+    const found =
+      active && nameResolver
+        ? await within(NAME_LIMIT_MS, () => nameResolver.lookup(ip)).catch(() => null)
+        : null;
+    return {
+      ip,
+      active,
+      name: found?.name || null,
+      nameSource: found?.name ? found.source : 'none',
+      caveat,
+      openPorts: inState('open'),
+      closedPorts: inState('closed'),
+    };
+  }
+}
