@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, radius, space } from '../../theme/metrics';
+import { usePalette } from '../../theme/usePalette';
+import { AppText } from './AppText';
+import { Wrap } from './Layout';
+
+interface Props {
+  title: string;
+  mono?: boolean;
+  centred?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function Header({ title, mono, centred, leading, trailing }: Props) {
+  const { card, divider } = usePalette();
+  return (
+    <View style={[styles.bar, { backgroundColor: card, borderBottomColor: divider }]}>
+      <Wrap spread gap="xs" style={styles.content}>
+        {leading}
+        <AppText
+          role="heading"
+          size={leading ? 'heading' : 'title'}
+          strong
+          mono={mono}
+          centred={centred}
+          style={[styles.title, !leading && styles.first]}
+        >
+          {title}
+        </AppText>
+        {trailing}
+      </Wrap>
+    </View>
+  );
+}
+
+/** The ground behind the system's status bar. */
+export function StatusBarGround({ branded }: { branded: boolean }) {
+  const { header, card, dark } = usePalette();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={{ height: top, backgroundColor: branded ? header : card }}>
+      {useIsFocused() && <StatusBar style={branded || dark ? 'light' : 'dark'} />}
+    </View>
+  );
+}
+
+/** The blue header of Home and onboarding. It scrolls with their content. */
+export function BrandHeader({ children }: PropsWithChildren) {
+  return (
+    <View style={[styles.brand, { backgroundColor: usePalette().header }]}>
+      <View style={styles.brandContent}>
+        <AppText role="heading" size="title" color="onHeader">
+          Portcall
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1 },
+  content: { ...column, minHeight: 56, alignContent: 'center', padding: space.xs },
+  title: { flexGrow: 1, flexBasis: 110 },
+  first: { paddingLeft: space.m },
+  brand: { borderBottomLeftRadius: radius.header, borderBottomRightRadius: radius.header },
+  brandContent: { ...column, padding: space.l, paddingTop: space.xl, paddingBottom: 20, gap: 6 },
+});
