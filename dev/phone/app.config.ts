@@ -1,0 +1,4 @@
+import 'tsx/cjs';
+import { portcallConfig } from '../../app.config';
+
+export default portcallConfig('../..');
