@@ -1,5 +1,8 @@
 import { useState } from 'react';
+import type { Services } from '../../src/services';
+import { openDatabase } from '../../src/storage/database';
 import { CONDITION_LABELS } from '../plant/conditions';
+import { storeHistory } from '../plant/history';
 import type { RelayMode } from '../relay/protocol';
 import { forgetPurchase, type BillingMode } from '../standIns/localBilling';
 import { readDemoState, writeDemoState, type DemoState } from './demoState';
@@ -15,14 +18,15 @@ const BILLING_LABELS: Record<BillingMode, string> = {
 const entriesOf = <Key extends string>(labels: Record<Key, string>) =>
   Object.entries(labels) as [Key, string][];
 
-interface Props {
+interface Props extends Pick<Services, 'openSql'> {
   mode: RelayMode;
   relay: Relay;
 }
 
 /** The banner above the app, and the panel that it opens. */
-export function DemoPanel({ mode, relay }: Props) {
+export function DemoPanel({ mode, relay, openSql }: Props) {
   const [open, setOpen] = useState(false);
+  const [seeding, setSeeding] = useState(false);
   const [state, setState] = useState(readDemoState);
 
   function change(changes: DemoState) {
@@ -30,6 +34,12 @@ export function DemoPanel({ mode, relay }: Props) {
     setState(next);
     writeDemoState(next);
     void relay('setConditions', next);
+  }
+
+  async function seed(count: number) {
+    setSeeding(true);
+    await storeHistory(await openDatabase(await openSql(), () => crypto.randomUUID()), count);
+    location.reload();
   }
 
   async function resetBilling() {
@@ -74,6 +84,12 @@ export function DemoPanel({ mode, relay }: Props) {
               </label>
             ))}
           </fieldset>
+          {mode === 'demo' &&
+            [50, 500].map((count) => (
+              <button key={count} disabled={seeding} onClick={() => seed(count)}>
+                Store {count} scans
+              </button>
+            ))}
           <button onClick={resetBilling}>Reset billing</button>
           <button onClick={() => setOpen(false)}>Close panel</button>
         </div>

@@ -69,6 +69,6 @@
   min-height: 32px;
 }
 .dev-panel button {
-  margin-right: 8px;
+  margin: 0 8px 8px 0;
   padding: 8px 12px;
 }

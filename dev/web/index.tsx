@@ -14,7 +14,7 @@ async function main() {
   const services = browserServices(relay, hello);
   registerRootComponent(() => (
     <>
-      <DemoPanel mode={hello.mode} relay={relay} />
+      <DemoPanel mode={hello.mode} relay={relay} openSql={services.openSql} />
       <App services={services} />
     </>
   ));

@@ -7,7 +7,6 @@ import { useStack } from '../../navigation/routes';
 import { Button } from './Button';
 import { Inline } from './Layout';
 import { Page, Screen } from './Screen';
-import { toast } from './Toasts';
 
 interface Props<Form extends FieldValues> extends PropsWithChildren {
   title: string;
@@ -34,14 +33,11 @@ export function Editor<Form extends FieldValues>({
   const liftGuard = useLeaveGuard(isDirty || edited);
 
   const [save] = useAction(() =>
-    form.handleSubmit(
-      async (values) => {
-        await onSave(values);
-        liftGuard();
-        stack.goBack();
-      },
-      () => toast(t('fields.mend'), 'warning'),
-    )(),
+    form.handleSubmit(async (values) => {
+      await onSave(values);
+      liftGuard();
+      stack.goBack();
+    })(),
   );
   const [remove] = useAction(async () => {
     if (!(await deletion?.run())) return;

@@ -43,6 +43,8 @@ interface Props<Form extends FieldValues> extends Omit<TextInputProps, 'children
   hint?: ReactNode;
   /** Holds back the error, as while the user is still typing. */
   quiet?: boolean;
+  /** For a field too narrow for its message: it turns red, and its parent shows the text. */
+  errorElsewhere?: boolean;
 }
 
 export function Field<Form extends FieldValues>({
@@ -53,6 +55,7 @@ export function Field<Form extends FieldValues>({
   mono,
   hint,
   quiet,
+  errorElsewhere,
   onChangeText,
   ...input
 }: Props<Form>) {
@@ -108,7 +111,7 @@ export function Field<Form extends FieldValues>({
           focused && { boxShadow: `inset 0 0 0 1px ${borderColor}` },
         ]}
       />
-      {error ? <FieldError text={problemText(t, error)} /> : hint}
+      {error && !errorElsewhere ? <FieldError text={problemText(t, error)} /> : hint}
     </View>
   );
 }

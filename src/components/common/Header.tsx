@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { AppText } from './AppText';
-import { Wrap } from './Layout';
+import { Fill, Wrap } from './Layout';
 
 interface Props {
   title: string;
@@ -16,24 +16,42 @@ interface Props {
   trailing?: ReactNode;
 }
 
+/** Two lines of a title at the usual text size. */
+const TALLEST_TITLE = 48;
+
 export function Header({ title, mono, centred, leading, trailing }: Props) {
   const { card, divider } = usePalette();
+  // A long or large title gets a row of its own, under the buttons.
+  const [crampedTitle, setCrampedTitle] = useState<string | null>(null);
+  const ownRow = Boolean(leading) && crampedTitle === title;
+  const heading = (
+    <AppText
+      role="heading"
+      size={leading ? 'heading' : 'title'}
+      strong
+      mono={mono}
+      centred={centred}
+      style={(ownRow || !leading) && styles.inset}
+    >
+      {title}
+    </AppText>
+  );
   return (
     <View style={[styles.bar, { backgroundColor: card, borderBottomColor: divider }]}>
-      <Wrap spread gap="xs" style={styles.content}>
-        {leading}
-        <AppText
-          role="heading"
-          size={leading ? 'heading' : 'title'}
-          strong
-          mono={mono}
-          centred={centred}
-          style={[styles.title, !leading && styles.first]}
-        >
-          {title}
-        </AppText>
-        {trailing}
-      </Wrap>
+      <View style={styles.content}>
+        <Wrap gap="xs">
+          {leading}
+          <Fill
+            onLayout={({ nativeEvent }) =>
+              nativeEvent.layout.height > TALLEST_TITLE && setCrampedTitle(title)
+            }
+          >
+            {!ownRow && heading}
+          </Fill>
+          {trailing}
+        </Wrap>
+        {ownRow && heading}
+      </View>
     </View>
   );
 }
@@ -65,9 +83,8 @@ export function BrandHeader({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
-  content: { ...column, minHeight: 56, alignContent: 'center', padding: space.xs },
-  title: { flexGrow: 1, flexBasis: 110 },
-  first: { paddingLeft: space.m },
+  content: { ...column, minHeight: 56, justifyContent: 'center', padding: space.xs },
+  inset: { paddingHorizontal: space.m },
   brand: { borderBottomLeftRadius: radius.header, borderBottomRightRadius: radius.header },
   brandContent: { ...column, padding: space.l, paddingTop: space.xl, paddingBottom: 20, gap: 6 },
 });

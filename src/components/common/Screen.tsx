@@ -51,7 +51,7 @@ export function Screen({ title, leading, tab, footer, children, ...header }: Pro
 /** A screen's scrolling content. The field being edited, and its error, stay above the keyboard. */
 export function Page({ banner, children }: PropsWithChildren<{ banner?: ReactNode }>) {
   return (
-    <KeyboardAwareScrollView bottomOffset={72} keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView tabIndex={0} bottomOffset={72} keyboardShouldPersistTaps="handled">
       {banner}
       <View style={styles.page}>{children}</View>
     </KeyboardAwareScrollView>

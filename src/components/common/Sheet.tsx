@@ -50,6 +50,7 @@ export const closing = (close: () => void, action: () => unknown) => () => {
 /** A picker or menu, shown for as long as it is rendered. Android's Back closes it before it leaves the screen. */
 export function Sheet({ title, onClose, tall, children }: Props) {
   const { t } = useTranslation();
+  const { card } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardState(({ height, isVisible }) => (tall && isVisible ? height : 0));
   useOverlay();
@@ -77,6 +78,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
           accessibilityRole="none"
           accessibilityLabel=""
           enablePanDownToClose
+          overDragResistanceFactor={0}
           enableDynamicSizing={!tall}
           snapPoints={tall ? TALL : undefined}
           topInset={top + space.xl}
@@ -85,8 +87,8 @@ export function Sheet({ title, onClose, tall, children }: Props) {
           backgroundComponent={Background}
           handleComponent={Handle}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[column, { paddingBottom: Math.max(bottom, keyboard) + space.m }]}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+            <View style={{ backgroundColor: card }}>
               <Inline style={styles.heading}>
                 <Fill>
                   <AppText role="heading" aria-level={2} size="heading" strong>
@@ -95,8 +97,8 @@ export function Sheet({ title, onClose, tall, children }: Props) {
                 </Fill>
                 <IconButton icon="close" tone="neutral" label={t('common.close')} onPress={onClose} />
               </Inline>
-              {children}
             </View>
+            <View style={[column, { paddingBottom: Math.max(bottom, keyboard) + space.m }]}>{children}</View>
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
@@ -107,5 +109,5 @@ export function Sheet({ title, onClose, tall, children }: Props) {
 const styles = StyleSheet.create({
   background: { borderTopLeftRadius: radius.header, borderTopRightRadius: radius.header },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, marginTop: space.s },
-  heading: { paddingLeft: space.l, paddingRight: space.xs },
+  heading: { ...column, paddingLeft: space.l, paddingRight: space.xs },
 });

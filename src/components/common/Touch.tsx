@@ -7,9 +7,13 @@ const DOUBLE_TAP_DISTANCE = 24;
 
 let guarded = { x: 0, y: 0, until: 0 };
 
-function isSecondTap({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent, guard: boolean) {
+function isSecondTap({ nativeEvent }: GestureResponderEvent, guard: boolean) {
+  const { pageX: x, pageY: y } = nativeEvent;
   const now = performance.now();
-  if (now < guarded.until && Math.hypot(x - guarded.x, y - guarded.y) < DOUBLE_TAP_DISTANCE) return true;
+  // A mouse counts its own clicks.
+  const firstClick = 'detail' in nativeEvent && nativeEvent.detail === 1;
+  if (!firstClick && now < guarded.until && Math.hypot(x - guarded.x, y - guarded.y) < DOUBLE_TAP_DISTANCE)
+    return true;
   if (guard) guarded = { x, y, until: now + DOUBLE_TAP_MS };
   return false;
 }

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SavedTarget } from '../../core/targets/savedTarget';
+import { targetDetail, type SavedTarget } from '../../core/targets/savedTarget';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useProjectName } from '../../hooks/useProjectName';
 import { useTargets, useWrite } from '../../hooks/useStored';
+import { useWords } from '../../providers/WordsProvider';
 import { deleteTarget, saveTarget } from '../../storage/targets';
 import { IconButton } from '../common/Button';
 import { Fill, Inline } from '../common/Layout';
@@ -12,7 +13,7 @@ import { Loaded } from '../common/Loaded';
 import { NameDialog } from '../common/NameDialog';
 import { Placeholder } from '../common/Placeholder';
 import { Row } from '../common/Row';
-import { Sheet } from '../common/Sheet';
+import { closing, Sheet } from '../common/Sheet';
 
 interface Props {
   onPick(target: SavedTarget): void;
@@ -21,6 +22,7 @@ interface Props {
 
 export function SavedTargetsSheet({ onPick, onClose }: Props) {
   const { t } = useTranslation();
+  const words = useWords();
   const query = useTargets();
   const projectName = useProjectName();
   const write = useWrite();
@@ -44,21 +46,14 @@ export function SavedTargetsSheet({ onPick, onClose }: Props) {
         <Row
           immediate
           title={target.label}
-          detail={[
-            target.input,
-            t('scans.hosts', { count: target.hostCount }),
-            target.projectId && projectName(target.projectId),
-          ]
+          detail={[targetDetail(target, words), target.projectId && projectName(target.projectId)]
             .filter(Boolean)
             .join(' · ')}
-          onPress={() => {
-            onClose();
-            onPick(target);
-          }}
+          onPress={closing(onClose, () => onPick(target))}
         />
       </Fill>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('savedTargets.renameOne', { name: target.label })}
         onPress={() => setRenaming(target)}
       />

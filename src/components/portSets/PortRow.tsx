@@ -44,7 +44,7 @@ export const PortRow = memo(function PortRow({ control, getValues, setValue, ind
             label={t('portSet.port')}
             aria-label={t('portSet.portOfRow', { row })}
             mono
-            quiet
+            errorElsewhere
             inputMode="numeric"
             onChangeText={fillLabel}
           />
@@ -55,7 +55,7 @@ export const PortRow = memo(function PortRow({ control, getValues, setValue, ind
             name={label}
             label={t('portSet.label')}
             aria-label={t('portSet.labelOfRow', { row })}
-            quiet
+            errorElsewhere
             limit={TEXT_LIMITS.portLabel}
           />
         </View>

@@ -49,7 +49,7 @@ export const ScanMenu = memo(function ScanMenu({ record }: { record: ScanRecord 
       <ActionMenu
         label={t('results.actions')}
         actions={[
-          { icon: 'pencil-outline', title: t('results.rename'), run: () => setOpen('rename') },
+          { icon: 'create-outline', title: t('results.rename'), run: () => setOpen('rename') },
           {
             icon: 'pin-outline',
             title: t(scan.pinned ? 'results.unpin' : 'results.pin'),

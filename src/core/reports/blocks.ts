@@ -7,6 +7,8 @@ import { escapeHtml, textWidth, wrap, type Font } from './text';
 const GAP = 6;
 const LABEL_WIDTH = 88;
 
+export const bold = (lines: string[]) => lines.map((line) => `<b>${line}</b>`);
+
 export const space = (height: number): Block => ({ html: '', height });
 
 export function paragraph(text: string, width: number, font: Font = BODY, look = ''): Block {
@@ -23,10 +25,7 @@ export const heading = (text: string, width: number) =>
   paragraph(text, width, { size: 14, bold: true }, 'blue');
 
 export function notice(title: string, body: string, width: number): Block {
-  const lines = [
-    ...wrap(title, width - 20, BOLD).map((line) => `<b>${line}</b>`),
-    ...wrap(body, width - 20, BODY),
-  ];
+  const lines = [...bold(wrap(title, width - 20, BOLD)), ...wrap(body, width - 20, BODY)];
   return { html: `<p class="notice warning">${lines.join('\n')}</p>`, height: lines.length * LINE + 8 + GAP };
 }
 

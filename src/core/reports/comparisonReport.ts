@@ -3,14 +3,14 @@ import { CHANGE_TONES, changeText, portList, scopeFacts } from '../results/descr
 import type { ScanRecord } from '../results/hostRows';
 import { uniformAddresses } from '../results/uniform';
 import { scanTitle } from '../scanning/summary';
-import { badge, cell, factTable, figures, headedTable, heading, notice, paragraph } from './blocks';
+import { badge, bold, cell, factTable, figures, headedTable, heading, notice, paragraph } from './blocks';
 import { renderDocument } from './document';
 import { projectFacts } from './front';
 import type { ReportOptions } from './report';
 import { BODY, BOLD, contentBox } from './style';
 import { sharedProject } from './subject';
 
-const WIDTHS = { kind: 92, ip: 76, name: 90, manufacturer: 84 };
+const WIDTHS = { kind: 92, ip: 78, name: 90, manufacturer: 84 };
 const SUBHEADING = { size: 10, bold: true };
 
 export function comparisonReport(
@@ -46,7 +46,7 @@ export function comparisonReport(
         badge(t(`compare.badge.${change.kind}`), CHANGE_TONES[change.kind], WIDTHS.kind).map(
           ({ text }) => text,
         ),
-        cell(change.row.ip, WIDTHS.ip, BOLD),
+        bold(cell(change.row.ip, WIDTHS.ip, BOLD)),
         cell(change.row.name, WIDTHS.name),
         cell(change.row.details.manufacturer, WIDTHS.manufacturer),
         cell(changeText(change, words), detailWidth),

@@ -7,7 +7,7 @@ import type { Company } from './report';
 import { BODY } from './style';
 import { escapeHtml } from './text';
 
-const LETTERHEAD_LOGO = { width: 150, height: 44 };
+const LETTERHEAD_LOGO = { width: 150, height: 34 };
 const MOST_ADDRESS_LINES = 8;
 
 const logoImage = (uri: string, width: number, height: number, side: 'left' | 'right') =>

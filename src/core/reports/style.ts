@@ -2,14 +2,14 @@ import type { Paper, ReportColors } from './report';
 
 /** All in points. Blocks state their heights from these, and the style sheet holds them to it. */
 export const MARGIN = 36;
-export const LINE = 10.5;
-export const CELL_PADDING = { x: 3, y: 1.75 };
+export const LINE = 9.75;
+export const CELL_PADDING = { x: 3, y: 1.5 };
 export const BADGE_PADDING = 2.5;
 export const BADGE_GAP = 2;
 export const BODY = { size: 7.5 };
 export const BOLD = { size: 7.5, bold: true };
 
-const FOOTER = 14;
+const FOOTER = 4;
 /** A page a hair too tall would spill onto a blank one. */
 const SLACK = 4;
 
@@ -35,7 +35,7 @@ export const styleSheet = (
   td, p { unicode-bidi: plaintext; text-align: left }
   th { background: ${tones.action.tint}; color: ${tones.action.ink} }
   .ruled .last td { border-bottom: 0.75pt solid ${border}; padding-bottom: ${CELL_PADDING.y - 0.75}pt }
-  .badge { display: inline-block; vertical-align: top; line-height: ${LINE - 1}pt; margin: 0.5pt ${BADGE_GAP}pt 0 0; padding: 0 ${BADGE_PADDING}pt; border-radius: 3pt }
+  .badge { display: inline-block; vertical-align: top; line-height: ${LINE - 1}pt; margin: 0.5pt ${BADGE_GAP}pt 0 0; padding: 0 ${BADGE_PADDING}pt; border-radius: 3pt; outline: 0.5pt solid ${border}; outline-offset: -0.5pt }
   .notice { padding: 4pt 8pt; border-left: 3pt solid }
   .figures { display: flex; padding: 4pt 0; border-radius: 6pt; background: ${page}; text-align: center }
   .figures div { flex: 1 }

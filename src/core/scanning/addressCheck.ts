@@ -1,17 +1,12 @@
 import type { ProbeReply } from '../../services/prober';
 import type { HostResult, PortResult } from '../results/host';
 import { SHORTEST_REPORT_MS, type EmptyReports } from './emptyReports';
+import type { Finding } from './finding';
 import { DEVICE_GAP_MS, LINGER_MS, MOST_TRIES } from './pacing';
 
 const MOST_LATE_ANSWERS = 3;
 /** A very slow device spends the first probe's wait on ARP, so the second probe lingers too. */
 const SECOND_LINGER_MS = 2500;
-
-export interface Finding {
-  ip: string;
-  caveat: HostResult['caveat'];
-  ports: PortResult[];
-}
 
 export interface PortCheck extends PortResult {
   tries: number;

@@ -1,10 +1,10 @@
 import type { NameResolver } from '../../services/nameResolver';
 import { createQueue, within } from '../async';
-import type { HostResult, PortState } from '../results/host';
+import type { HostResult } from '../results/host';
 import { listAddresses } from '../targets/addresses';
 import { requireTarget } from '../targets/parseTarget';
-import type { Finding } from './addressCheck';
 import { ProbeTimes } from './estimates';
+import { hostResult, isActive, type Finding } from './finding';
 import type { Scan } from './scan';
 import type { ScanStore } from './scanStore';
 
@@ -43,7 +43,7 @@ export class Recorder {
 
   add(finding: Finding) {
     this.track(async () => {
-      const host = await this.describe(finding);
+      const host = hostResult(finding, isActive(finding) ? await this.lookUp(finding.ip) : null);
       await this.inTurn(async () => {
         const { id, probedHosts, activeHosts } = this.scan;
         const figures = { probedHosts: probedHosts + 1, activeHosts: activeHosts + Number(host.active) };
@@ -98,23 +98,8 @@ export class Recorder {
     return this.addressCount;
   }
 
-  private async describe({ ip, caveat, ports }: Finding): Promise<HostResult> {
-    const inState = (wanted: PortState) =>
-      ports.filter(({ state }) => state === wanted).map(({ port }) => port);
-    const active = ports.some(({ state }) => state !== 'timeout');
+  private async lookUp(ip: string) {
     const { nameResolver } = this.job;
-    const found =
-      active && nameResolver
-        ? await within(NAME_LIMIT_MS, () => nameResolver.lookup(ip)).catch(() => null)
-        : null;
-    return {
-      ip,
-      active,
-      name: found?.name || null,
-      nameSource: found?.name ? found.source : 'none',
-      caveat,
-      openPorts: inState('open'),
-      closedPorts: inState('closed'),
-    };
+    return nameResolver ? within(NAME_LIMIT_MS, () => nameResolver.lookup(ip)).catch(() => null) : null;
   }
 }

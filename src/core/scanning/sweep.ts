@@ -1,8 +1,9 @@
 import type { Prober } from '../../services/prober';
-import { AddressCheck, type Finding } from './addressCheck';
+import { AddressCheck } from './addressCheck';
 import { Alarm } from './alarm';
 import { EmptyReports } from './emptyReports';
 import type { ProbeTimes } from './estimates';
+import type { Finding } from './finding';
 import { LinkWitness } from './linkWitness';
 import { addressGapMs, DEVICE_GAP_MS, LINGER_MS, type Limits } from './pacing';
 import { PermissionWatch } from './permissionWatch';

@@ -1,5 +1,6 @@
 import { compareAddresses } from '../targets/addresses';
-import type { AddressCheck, Finding } from './addressCheck';
+import type { AddressCheck } from './addressCheck';
+import type { Finding } from './finding';
 
 /** The addresses that a sweep hasn't handed over yet. Each is in one of three stages. */
 export class Worklist {

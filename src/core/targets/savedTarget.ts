@@ -1,3 +1,4 @@
+import type { Words } from '../words';
 import type { TargetKind } from './target';
 
 /** A target under a name, with what its scans leave out. */
@@ -13,3 +14,7 @@ export interface SavedTarget {
   portSetId: string | null;
   untickedPorts: number[];
 }
+
+/** What stands under a target's label. */
+export const targetDetail = ({ label, input, hostCount }: SavedTarget, { t }: Words) =>
+  [label !== input && input, t('scans.hosts', { count: hostCount })].filter(Boolean).join(' · ');

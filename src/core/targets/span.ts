@@ -17,6 +17,7 @@ export const tidy = (typed: string) =>
     .replace(/。/g, '.')
     .replace(/[\u2010-\u2015\u2212~]|\s(?:to|bis)\s/gi, '-')
     .replace(/[^\S\r\n]+/g, ' ')
+    .replace(/((?:\d+\.){3}\d+)\.(?=\s)/g, '$1')
     .replace(/ ?([-/.%]) ?/g, '$1')
     .trim();
 

@@ -11,7 +11,7 @@ export interface Target {
   last: string;
 }
 
-/** Each is the key of a message under `targets.problem`. */
+/** Each is the key of a message under `targets`. */
 export type TargetProblem =
   | 'empty'
   | 'tooLong'

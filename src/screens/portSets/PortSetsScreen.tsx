@@ -46,7 +46,7 @@ export function PortSetsScreen() {
           <Button
             look="plain"
             compact
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('common.edit')}
             locked={locked}
             onPress={() => edit({ portSetId: set.id })}

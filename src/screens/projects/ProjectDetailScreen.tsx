@@ -13,13 +13,14 @@ import { rangeEntries, ScanList, sectionEntries, titleEntry } from '../../compon
 import { portSetOrDefault, type PortSet } from '../../core/ports/portSet';
 import type { Project } from '../../core/projects/project';
 import { shelve, type ScanSummary } from '../../core/scanning/summary';
-import type { SavedTarget } from '../../core/targets/savedTarget';
+import { targetDetail, type SavedTarget } from '../../core/targets/savedTarget';
 import { useAction } from '../../hooks/useAction';
 import { useDeleteProject } from '../../hooks/useDeleteProject';
 import { usePortSetName } from '../../hooks/usePortSetName';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { usePortSets, useProjects, useScans, useTargets } from '../../hooks/useStored';
 import { useStack, type ScreenProps } from '../../navigation/routes';
+import { useWords } from '../../providers/WordsProvider';
 
 interface Props {
   project: Project;
@@ -31,6 +32,7 @@ interface Props {
 function ProjectDetail({ project, portSet, targets, scans }: Props) {
   const { t } = useTranslation();
   const stack = useStack();
+  const words = useWords();
   const nameOf = usePortSetName();
   const { locked, gate } = usePremiumGate();
   const deleteProject = useDeleteProject();
@@ -59,7 +61,7 @@ function ProjectDetail({ project, portSet, targets, scans }: Props) {
         <ActionMenu
           label={t('project.actions')}
           actions={[
-            { icon: 'pencil-outline', title: t('project.edit'), locked, run: edit },
+            { icon: 'create-outline', title: t('project.edit'), locked, run: edit },
             { icon: 'trash-outline', tone: 'danger', title: t('project.delete'), run: remove },
           ]}
         />
@@ -78,14 +80,14 @@ function ProjectDetail({ project, portSet, targets, scans }: Props) {
             </RowCard>
             <SectionTitle title={t('project.targets')} />
             <RowCard>
-              {targets.map(({ id, label, input, hostCount }) => (
+              {targets.map((target) => (
                 <Row
-                  key={id}
+                  key={target.id}
                   icon="locate-outline"
-                  title={label}
-                  detail={`${input} · ${t('scans.hosts', { count: hostCount })}`}
+                  title={target.label}
+                  detail={targetDetail(target, words)}
                   locked={locked}
-                  onPress={() => newScan(id)}
+                  onPress={() => newScan(target.id)}
                 />
               ))}
               {targets.length === 0 && (
