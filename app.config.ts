@@ -14,6 +14,7 @@ export function portcallConfig(root: string): ExpoConfig {
     version,
     icon: asset('icon.png'),
     userInterfaceStyle: 'automatic',
+    updates: { enabled: false },
     locales: { de: asset('ios-de.json') },
     ios: {
       bundleIdentifier: APP_ID,

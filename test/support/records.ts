@@ -7,13 +7,14 @@ import { openDatabase } from '../../src/storage/database';
 
 export const memoryDatabase = () => openDatabase(openNodeSql(':memory:'), randomUUID);
 
-export const entries = (ports) => ports.map((port) => ({ port, label: knownPort(port)?.label ?? 'Service' }));
+const createPortEntries = (ports) =>
+  ports.map((port) => ({ port, label: knownPort(port)?.label ?? 'Service' }));
 
 export const request = ({ ports = [102, 502, 80], ...fields } = {}) => ({
   projectId: null,
   name: '',
   targetInput: '10.0.0.0/24',
-  portsSnapshot: entries(ports),
+  portsSnapshot: createPortEntries(ports),
   untickedPorts: [],
   excludeInput: '',
   includedMarks: [],

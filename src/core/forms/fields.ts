@@ -5,7 +5,7 @@ import { parseAddressList } from '../targets/addressList';
 import { parseTarget } from '../targets/parseTarget';
 import type { TargetProblem } from '../targets/target';
 
-export interface FieldProblem {
+interface FieldProblem {
   key:
     | `targets.${TargetProblem}`
     | `fields.${'required' | 'tooLong' | 'tagTooLong' | 'range' | 'duplicatePort' | 'portCount'}`;

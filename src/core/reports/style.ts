@@ -1,7 +1,7 @@
 import type { Paper, ReportColors } from './report';
 
 /** All in points. Blocks state their heights from these, and the style sheet holds them to it. */
-export const MARGIN = 36;
+const MARGIN = 36;
 export const LINE = 9.75;
 export const CELL_PADDING = { x: 3, y: 1.5 };
 export const BADGE_PADDING = 2.5;

@@ -8,7 +8,7 @@ const MOST_LATE_ANSWERS = 3;
 /** A very slow device spends the first probe's wait on ARP, so the second probe lingers too. */
 const SECOND_LINGER_MS = 2500;
 
-export interface PortCheck extends PortResult {
+interface PortCheck extends PortResult {
   tries: number;
   sentAt: number;
   stage: 'due' | 'pending' | 'settled';

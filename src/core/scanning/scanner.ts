@@ -5,9 +5,7 @@ import { isUnfinished, newScan, ScanRefusal } from './lifecycle';
 import type { Scan, ScanRequest } from './scan';
 import { ScanRun, type ScanServices } from './scanRun';
 
-export type AppState = 'active' | 'inactive' | 'background';
-
-export type Scanner = ReturnType<typeof createScanner>;
+type AppState = 'active' | 'inactive' | 'background';
 
 /** The scan's state machine. One scan runs at a time, and only `start` and `resume` set one running. */
 export function createScanner(services: ScanServices) {

@@ -3,8 +3,7 @@ import { isPrivateAddress } from './addresses';
 import { readSpan, tidy, type Span } from './span';
 import type { TargetProblem } from './target';
 
-export type AddressListReading =
-  { ok: true; spans: Span[] } | { ok: false; problem: TargetProblem; item: string };
+type AddressListReading = { ok: true; spans: Span[] } | { ok: false; problem: TargetProblem; item: string };
 
 /** Commas part the items, except in an item without dots, where they stand for the dots. */
 const splitItems = (text: string) =>
