@@ -72,3 +72,12 @@
   margin: 0 8px 8px 0;
   padding: 8px 12px;
 }
+
+/*
+ * The web navigator sets `display: none` on covered screens. FlashList then measures every row as 0 px high and
+ * renders all of them. This rule hides those screens but keeps their layout, as a phone does.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
