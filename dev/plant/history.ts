@@ -2,11 +2,12 @@ import { CATALOGUE } from '../../src/core/ports/catalogue';
 import type { PortResult } from '../../src/core/results/host';
 import { hostResult } from '../../src/core/scanning/finding';
 import { newScan } from '../../src/core/scanning/lifecycle';
+import { MAX_BATCH_SIZE } from '../../src/core/scanning/scanStore';
 import { listAddresses } from '../../src/core/targets/addresses';
 import { requireTarget } from '../../src/core/targets/parseTarget';
 import type { Database, Sql } from '../../src/storage/database';
 import { saveDevice } from '../../src/storage/devices';
-import { insertHost } from '../../src/storage/hosts';
+import { insertHosts } from '../../src/storage/hosts';
 import { insertScan } from '../../src/storage/scans';
 
 const HOUR_MS = 3_600_000;
@@ -19,11 +20,11 @@ async function storeScan(sql: Sql, age: number) {
   const targetInput = large ? LARGE_TARGET : `10.60.${age % 20}.0/24`;
   const portsSnapshot = CATALOGUE.slice(0, large ? 64 : 10).map(({ port, label }) => ({ port, label }));
   const findings = listAddresses(requireTarget(targetInput)).map((ip, index) => {
-    const ports = portsSnapshot.map(({ port }, place): PortResult => {
+    const ports = portsSnapshot.map(({ port }, portIndex): PortResult => {
       if (!large && index % 10 > 0) return { port, state: 'timeout', latencyMs: null };
       return {
         port,
-        state: (index + place * (age + 1)) % ((index % 7) + 1) === 0 ? 'open' : 'closed',
+        state: (index + portIndex * (age + 1)) % ((index % 7) + 1) === 0 ? 'open' : 'closed',
         latencyMs: 3,
       };
     });
@@ -54,14 +55,13 @@ async function storeScan(sql: Sql, age: number) {
     nextIndex: findings.length,
     activeHosts: findings.filter((finding) => hostResult(finding, null).active).length,
   });
-  await Promise.all(
-    findings.map((finding, index) => {
-      const found = large
-        ? { name: `node-${(index * 389 + 500) % 1022}`, source: 'reverseDns' as const }
-        : null;
-      return insertHost(sql, id, hostResult(finding, found), finding.ports);
-    }),
-  );
+  const hosts = findings.map((finding, index) => {
+    const resolvedName = { name: `node-${(index * 389 + 500) % 1022}`, source: 'reverseDns' as const };
+    return { host: hostResult(finding, large ? resolvedName : null), ports: finding.ports };
+  });
+  for (let offset = 0; offset < hosts.length; offset += MAX_BATCH_SIZE) {
+    await insertHosts(sql, id, hosts.slice(offset, offset + MAX_BATCH_SIZE));
+  }
 }
 
 /** Made-up past scans, to try and to time the screens on a full database. */

@@ -1,4 +1,4 @@
-import type { HostResult, PortResult } from '../core/results/host';
+import type { HostResult, HostWithPorts, PortResult } from '../core/results/host';
 import type { Sql } from './database';
 import { table } from './table';
 
@@ -10,11 +10,17 @@ const hosts = table<HostResult & { id: string; scanId: string }>('hostResults', 
 });
 const ports = table<PortResult & { id: string; hostResultId: string }>('portResults');
 
-export async function insertHost(sql: Sql, scanId: string, host: HostResult, results: readonly PortResult[]) {
-  const id = sql.newId();
-  await hosts.insert(sql, { ...host, id, scanId });
-  if (!host.active) return;
-  await ports.insert(sql, ...results.map((result) => ({ ...result, id: sql.newId(), hostResultId: id })));
+/** Inserts a row for each host in `batch`, and port rows for the active hosts only. */
+export async function insertHosts(sql: Sql, scanId: string, batch: readonly HostWithPorts[]) {
+  const entries = batch.map((entry) => ({ ...entry, id: sql.newId() }));
+  const hostRows = entries.map(({ host, id }) => ({ ...host, id, scanId }));
+  const portRows = entries
+    .filter((entry) => entry.host.active)
+    .flatMap((entry) =>
+      entry.ports.map((result) => ({ ...result, id: sql.newId(), hostResultId: entry.id })),
+    );
+  await hosts.insert(sql, ...hostRows);
+  await ports.insert(sql, ...portRows);
 }
 
 /** Every address that a scan has finished, active or not, in no particular order. */

@@ -1,7 +1,7 @@
 import type { ScanStore } from '../core/scanning/scanStore';
 import type { Database } from './database';
 import { listMarks } from './devices';
-import { insertHost, listHosts } from './hosts';
+import { insertHosts, listHosts } from './hosts';
 import { findScan, insertScan, updateScan } from './scans';
 
 export const createScanStore = ({ read, write }: Database): ScanStore => ({
@@ -14,9 +14,9 @@ export const createScanStore = ({ read, write }: Database): ScanStore => ({
   find: (scanId) => read((sql) => findScan(sql, scanId)),
   update: (scanId, changes) => write((sql) => updateScan(sql, scanId, changes)),
   hosts: (scanId) => read((sql) => listHosts(sql, scanId)),
-  addHost: (scanId, host, ports, changes) =>
+  addHosts: (scanId, batch, changes) =>
     write(async (sql) => {
-      await insertHost(sql, scanId, host, ports);
+      await insertHosts(sql, scanId, batch);
       await updateScan(sql, scanId, changes);
     }),
   marks: () => read(listMarks),

@@ -20,6 +20,12 @@ export interface HostResult {
   closedPorts: number[];
 }
 
+/** The rows that storage writes for one address. */
+export interface HostWithPorts {
+  host: HostResult;
+  ports: PortResult[];
+}
+
 export function portState({ openPorts, closedPorts }: HostResult, port: number): PortState {
   if (openPorts.includes(port)) return 'open';
   return closedPorts.includes(port) ? 'closed' : 'timeout';

@@ -79,7 +79,7 @@ export class LinkWitness {
       this.lastAskedAt + ASK_GAP_MS,
       atOnce ? 0 : this.lastAnswerAt + ASK_AFTER_MS,
     );
-    if (!this.alarm.reached(due) || !this.pool.hasRoom()) return;
+    if (!this.alarm.reached(due) || !this.pool.hasCapacity()) return;
     const witness = [...this.ports].find(([ip]) => this.pool.isReady(ip, overlapMs(ip)));
     if (!witness) return;
 

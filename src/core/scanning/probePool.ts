@@ -27,12 +27,14 @@ export class ProbePool {
   ) {}
 
   /** A probe holds a slot until its timeout, and a socket until its reply. */
-  hasRoom(): boolean {
+  hasCapacity(): boolean {
     const { timeoutMs, concurrency, maxPendingSockets } = this.limits;
     if (this.flights.size >= maxPendingSockets || !this.alarm.reached(this.backOffUntil)) return false;
-    return (
-      [...this.flights].filter(({ sentAt }) => !this.alarm.reached(sentAt + timeoutMs)).length < concurrency
+    if (this.flights.size < concurrency) return true;
+    const probesWithinTimeout = [...this.flights].filter(
+      ({ sentAt }) => !this.alarm.reached(sentAt + timeoutMs),
     );
+    return probesWithinTimeout.length < concurrency;
   }
 
   /** `overlapMs` is the gap at which this device's probes may overlap, or null if they may not. */

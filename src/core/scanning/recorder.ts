@@ -1,12 +1,12 @@
 import type { NameResolver } from '../../services/nameResolver';
 import { createQueue, within } from '../async';
-import type { HostResult } from '../results/host';
+import type { HostResult, HostWithPorts } from '../results/host';
 import { listAddresses } from '../targets/addresses';
 import { requireTarget } from '../targets/parseTarget';
 import { ProbeTimes } from './estimates';
 import { hostResult, isActive, type Finding } from './finding';
 import type { Scan } from './scan';
-import type { ScanStore } from './scanStore';
+import { MAX_BATCH_SIZE, type ScanStore } from './scanStore';
 
 const NAME_LIMIT_MS = 1000;
 
@@ -17,7 +17,7 @@ interface RecorderJob {
   onFailure(): void;
 }
 
-/** Names and stores findings beside the sweep, which never waits for it, and keeps the scan's figures. */
+/** Names and stores findings beside the sweep, which never waits for it, and keeps the scan's counters. */
 export class Recorder {
   readonly times: ProbeTimes;
   /** In the target's order, each with its index there. */
@@ -25,7 +25,8 @@ export class Recorder {
   failed = false;
 
   private readonly addressCount: number;
-  private readonly inTurn = createQueue();
+  private readonly enqueueWrite = createQueue();
+  private readonly pendingHosts: HostWithPorts[] = [];
   private readonly writes: Promise<void>[] = [];
 
   constructor(
@@ -42,25 +43,19 @@ export class Recorder {
   }
 
   add(finding: Finding) {
-    this.track(async () => {
+    this.trackWrite(async () => {
       const host = hostResult(finding, isActive(finding) ? await this.lookUp(finding.ip) : null);
-      await this.inTurn(async () => {
-        const { id, probedHosts, activeHosts } = this.scan;
-        const figures = { probedHosts: probedHosts + 1, activeHosts: activeHosts + Number(host.active) };
-        await this.finish([host.ip], figures, (changes) =>
-          this.job.store.addHost(id, host, finding.ports, changes),
-        );
-        this.job.onStored(host);
-      });
+      this.pendingHosts.push({ host, ports: finding.ports });
+      await this.enqueueWrite(() => this.writePendingHosts());
     });
   }
 
   leaveOut(addresses: string[]) {
-    this.track(() =>
-      this.inTurn(() => {
+    this.trackWrite(() =>
+      this.enqueueWrite(() => {
         const { id, leftOut, totalHosts } = this.scan;
-        const figures = { leftOut: [...leftOut, ...addresses], totalHosts: totalHosts - addresses.length };
-        return this.finish(addresses, figures, (changes) => this.job.store.update(id, changes));
+        const counters = { leftOut: [...leftOut, ...addresses], totalHosts: totalHosts - addresses.length };
+        return this.commitProgress(addresses, counters, (changes) => this.job.store.update(id, changes));
       }),
     );
   }
@@ -68,7 +63,23 @@ export class Recorder {
   /** Resolves when all that was handed over so far is stored, or has failed. */
   flush = () => Promise.all(this.writes);
 
-  private track(write: () => Promise<void>) {
+  /** Hosts that finished during the previous write share a transaction, so slow storage keeps up with the scan. */
+  private async writePendingHosts() {
+    const batch = this.pendingHosts.splice(0, MAX_BATCH_SIZE);
+    if (batch.length === 0) return;
+    const hosts = batch.map(({ host }) => host);
+    const addresses = hosts.map(({ ip }) => ip);
+    const counters = {
+      probedHosts: this.scan.probedHosts + hosts.length,
+      activeHosts: this.scan.activeHosts + hosts.filter(({ active }) => active).length,
+    };
+    await this.commitProgress(addresses, counters, (changes) =>
+      this.job.store.addHosts(this.scan.id, batch, changes),
+    );
+    for (const host of hosts) this.job.onStored(host);
+  }
+
+  private trackWrite(write: () => Promise<void>) {
     this.writes.push(
       write().catch(() => {
         this.failed = true;
@@ -77,13 +88,13 @@ export class Recorder {
     );
   }
 
-  private async finish(
+  private async commitProgress(
     addresses: string[],
-    figures: Partial<Scan>,
+    counters: Partial<Scan>,
     write: (changes: Partial<Scan>) => Promise<void>,
   ) {
     const changes = {
-      ...figures,
+      ...counters,
       nextIndex: this.lowestIndexBut(addresses),
       avgProbeMs: this.times.avgMs,
       lastRunAt: Date.now(),

@@ -87,7 +87,6 @@ export class ScanRun {
   /** No connect starts after this call. The first end wins. Resolves once it is stored and announced. */
   end(end: ScanEnd): Promise<void> {
     this.sweep.end();
-    clearInterval(this.ticker);
     this.ending ??= this.storeEnd(end);
     return this.ending;
   }
@@ -99,10 +98,12 @@ export class ScanRun {
     await this.end({ status: 'completed', interruptReason: null });
   }
 
-  private async storeEnd(wanted: ScanEnd) {
+  private async storeEnd(requestedEnd: ScanEnd) {
     const failure: ScanEnd = { status: 'interrupted', interruptReason: 'storageFailed' };
+    // Progress events continue while pending writes finish.
     await this.recorder.flush();
-    let end = this.recorder.failed ? failure : wanted;
+    clearInterval(this.ticker);
+    let end = this.recorder.failed ? failure : requestedEnd;
     const now = Date.now();
     const final = end.status === 'completed' || end.status === 'stopped';
     try {

@@ -165,7 +165,7 @@ export class Sweep {
     const { limits, ports } = this.job;
     const { newest } = this;
     if (newest && !this.alarm.reached(newest.at + addressGapMs(limits, newest.check.replies === 0))) return;
-    const ip = this.pool.hasRoom() ? this.work.waiting.shift() : undefined;
+    const ip = this.pool.hasCapacity() ? this.work.waiting.shift() : undefined;
     if (ip === undefined) return;
     const check = new AddressCheck(ip, ports, limits.timeoutMs, this.reports);
     this.work.underWay.set(ip, check);
@@ -178,7 +178,9 @@ export class Sweep {
   private probeNextPort(check: AddressCheck) {
     const { ip } = check;
     const port =
-      this.pool.isReady(ip, check.overlapMs) && this.pool.hasRoom() && check.nextPort(this.witness.heardAt);
+      this.pool.isReady(ip, check.overlapMs) &&
+      this.pool.hasCapacity() &&
+      check.nextPort(this.witness.heardAt);
     if (!port) return;
     if (this.work.waiting.length === 0) this.currentIp = ip;
     const waitMs = check.begin(port);
