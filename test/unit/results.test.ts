@@ -1,31 +1,30 @@
 import { expect, test } from 'vitest';
 import { mapCells } from '../../src/core/results/addressMap';
 import { hostRows, sortRows } from '../../src/core/results/hostRows';
-import { createHostSearch } from '../../src/core/results/search';
+import { searchHosts } from '../../src/core/results/search';
 import { uniformAddresses } from '../../src/core/results/uniform';
 import { device, host, record } from '../support/records';
 
-const rows = hostRows(
-  record(
-    [
-      host('10.0.0.100', [102, 80], [502], { name: 'plc-10' }),
-      host('10.0.0.9', [], [102, 502, 80]),
-      host('10.0.0.21', [502], [80], { name: 'wago-dns' }),
-      host('10.0.0.3'),
+const scanRecord = record(
+  [
+    host('10.0.0.100', [102, 80], [502], { name: 'plc-10' }),
+    host('10.0.0.9', [], [102, 502, 80]),
+    host('10.0.0.21', [502], [80], { name: 'wago-dns' }),
+    host('10.0.0.3'),
+  ],
+  {
+    devices: [
+      device('10.0.0.21', {
+        name: 'PLC-2',
+        manufacturer: 'Weidmüller',
+        note: 'Boiler in Straße 4',
+        tags: ['Café'],
+      }),
     ],
-    {
-      devices: [
-        device('10.0.0.21', {
-          name: 'PLC-2',
-          manufacturer: 'Weidmüller',
-          note: 'Boiler in Straße 4',
-          tags: ['Café'],
-        }),
-      ],
-    },
-  ),
+  },
 );
-const lasts = (list) => list.map(({ ip }) => Number(ip.split('.')[3]));
+const rows = hostRows(scanRecord);
+const getLastOctets = (hostList) => hostList.map(({ ip }) => Number(ip.split('.')[3]));
 
 test.each([
   ['  ', [9, 21, 100]],
@@ -36,19 +35,28 @@ test.each([
   ['wago', [21]],
   ['plc', [21, 100]],
   ['plc, boiler', [21]],
+  ['boiler modbus', [21]],
   ['boiler http', []],
   ['010.000.000.021', [21]],
   ['10,0,0,9', [9]],
   ['.*', []],
 ])('searching for %j finds %j', (query, expected) =>
-  expect(lasts(createHostSearch()(rows, query))).toEqual(expected),
+  expect(getLastOctets(searchHosts(rows, scanRecord.scan.portsSnapshot, query))).toEqual(expected),
 );
 
 test.each([
   ['ip', [9, 21, 100]],
   ['name', [21, 100, 9]],
   ['openPorts', [100, 21, 9]],
-])('sorts by %s', (order, expected) => expect(lasts(sortRows(rows, order))).toEqual(expected));
+])('sorts by %s', (order, expected) => expect(getLastOctets(sortRows(rows, order))).toEqual(expected));
+
+test('sorting by name ignores case and accents', () => {
+  const hosts = ['Zelle', 'ölpumpe', 'Ofen', 'abfüller'].map((name, index) =>
+    host(`10.0.0.${index + 1}`, [80], [], { name }),
+  );
+  const sortedNames = sortRows(hostRows(record(hosts)), 'name').map(({ name }) => name);
+  expect(sortedNames).toEqual(['abfüller', 'Ofen', 'ölpumpe', 'Zelle']);
+});
 
 test('the map tells silent addresses from left-out and unchecked ones', () => {
   const hosts = [

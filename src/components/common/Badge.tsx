@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../../theme/colors';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, space } from '../../theme/metrics';
-import { usePalette } from '../../theme/usePalette';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Inline, Wrap } from './Layout';
@@ -13,44 +14,67 @@ interface Props {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: Props) {
-  const { tones } = usePalette();
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: Props) {
+  const containerStyle = [styles.badge, useBackgroundStyles()[tone]];
+  // A host list renders dozens of badges without an icon, so those use one native view each.
+  if (!icon) {
+    return (
+      <AppText size="tiny" strong color={tone} style={containerStyle}>
+        {label}
+      </AppText>
+    );
+  }
   return (
-    <Inline gap="xs" style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
-      {icon && <Icon name={icon} tone={tone} size={12} />}
+    <Inline gap="xs" style={containerStyle}>
+      <Icon name={icon} tone={tone} size={12} />
       <AppText size="tiny" strong color={tone}>
         {label}
       </AppText>
     </Inline>
   );
-}
+});
 
 export function LockBadge() {
   const { t } = useTranslation();
   return <Badge tone="warning" icon="lock-closed" label={t('premium.badge')} />;
 }
 
-/** The first few labels as badges, and a count of the rest. */
-export function BadgeList({
-  labels,
-  tone,
-  most = 10,
-}: {
+interface ListProps {
   labels: readonly string[];
   tone?: Tone;
-  most?: number;
-}) {
+  maxCount?: number;
+}
+
+/** Renders the first `maxCount` labels as badges, followed by the number of omitted labels. */
+export function BadgeList({ labels, tone, maxCount = 10 }: ListProps) {
   const { t } = useTranslation();
+  const omittedCount = labels.length - maxCount;
   return (
     <Wrap gap="xs">
-      {labels.slice(0, most).map((label, index) => (
+      {labels.slice(0, maxCount).map((label, index) => (
         <Badge key={index} label={label} tone={tone} />
       ))}
-      {labels.length > most && <Badge label={t('common.more', { amount: labels.length - most })} />}
+      {omittedCount > 0 && <Badge label={t('common.more', { amount: omittedCount })} />}
     </Wrap>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { flexShrink: 1, paddingHorizontal: space.s, paddingVertical: 3, borderRadius: radius.card },
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: space.s,
+    paddingVertical: 3,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
 });
+
+const useBackgroundStyles = createThemedStyles(({ tones }) =>
+  StyleSheet.create({
+    action: { backgroundColor: tones.action.tint },
+    good: { backgroundColor: tones.good.tint },
+    warning: { backgroundColor: tones.warning.tint },
+    danger: { backgroundColor: tones.danger.tint },
+    neutral: { backgroundColor: tones.neutral.tint },
+  }),
+);

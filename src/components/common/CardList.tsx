@@ -1,27 +1,44 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, space } from '../../theme/metrics';
 
 interface Props<Item> {
   items: readonly Item[];
-  keyOf(item: Item): string;
-  kindOf?(item: Item): string;
-  render(item: Item): ReactElement;
+  getKey(item: Item): string;
+  getItemType?(item: Item): string;
+  /** While this reference is stable, a change of `header` or `footer` re-renders no row. */
+  renderItem(item: Item): ReactElement;
   /** Above the header, from edge to edge. */
   banner?: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
+  /** How far beyond the viewport rows are rendered, in points. */
+  drawDistance?: number;
 }
 
-/** A long list of cards, laid out like a `Page`. */
-export function CardList<Item>({ items, keyOf, kindOf, render, banner, header, footer }: Props<Item>) {
+/** A virtualized list of cards, with the same padding as `Page`. */
+export function CardList<Item>({
+  items,
+  getKey,
+  getItemType,
+  renderItem,
+  banner,
+  header,
+  footer,
+  drawDistance = 250,
+}: Props<Item>) {
+  const renderRow = useCallback(
+    ({ item }: { item: Item }) => <View style={styles.block}>{renderItem(item)}</View>,
+    [renderItem],
+  );
   return (
     <FlashList
       data={items}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
-      renderItem={({ item }) => <View style={styles.block}>{render(item)}</View>}
+      keyExtractor={getKey}
+      getItemType={getItemType}
+      renderItem={renderRow}
+      drawDistance={drawDistance}
       ListHeaderComponent={
         <>
           {banner}

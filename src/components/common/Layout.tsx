@@ -2,12 +2,12 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../theme/metrics';
 
 interface Props extends ViewProps {
-  gap?: keyof typeof space;
+  gap?: keyof typeof gapStyles;
 }
 
 /** Side by side, on one line. */
 export function Inline({ gap = 's', style, ...rest }: Props) {
-  return <View {...rest} style={[styles.inline, { columnGap: space[gap] }, style]} />;
+  return <View {...rest} style={[styles.inline, gapStyles[gap], style]} />;
 }
 
 /** Side by side, going on to the next line when text is long or large. `spread` pushes the ends apart. */
@@ -25,4 +25,10 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap', rowGap: space.xs },
   spread: { justifyContent: 'space-between' },
   fill: { flex: 1, gap: 2 },
+});
+
+const gapStyles = StyleSheet.create({
+  xs: { columnGap: space.xs },
+  s: { columnGap: space.s },
+  m: { columnGap: space.m },
 });

@@ -70,8 +70,8 @@ export function ChangeList({ a, b, header }: Props) {
         </>
       }
       items={shown}
-      keyOf={({ kind, row }) => `${kind} ${row.ip}`}
-      render={card}
+      getKey={({ kind, row }) => `${kind} ${row.ip}`}
+      renderItem={card}
       footer={
         shown.length === 0 && (
           <Placeholder

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PortSetForm } from '../../core/forms/schemas';
 import { CATALOGUE, type KnownPort } from '../../core/ports/catalogue';
 import { MAX_PORTS, portText } from '../../core/ports/portSet';
-import { fold, matcher } from '../../core/results/search';
+import { createMatcher, fold } from '../../core/results/search';
 import { useWords } from '../../providers/WordsProvider';
 import { CardBody } from '../common/Card';
 import { Placeholder } from '../common/Placeholder';
@@ -25,7 +25,7 @@ export function CatalogueSheet({ control, rows, onClose }: Props) {
   const { language } = useWords();
   const [query, setQuery] = useState('');
   const chosen = useWatch({ control, name: 'entries' }).map(({ port }) => Number(port));
-  const matches = matcher(query);
+  const matches = createMatcher(query);
   const shown = CATALOGUE.filter((known) => matches(fold(`${portText(known)} ${known.usedBy[language]}`)));
 
   function toggle({ port, label }: KnownPort) {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
-import { useReducedMotion } from 'react-native-reanimated';
 import { percentDone } from '../../core/scanning/lifecycle';
 import type { ScanSummary } from '../../core/scanning/summary';
 import { usePalette } from '../../theme/usePalette';
@@ -9,7 +8,6 @@ import { usePalette } from '../../theme/usePalette';
 export function ProgressBar({ scan, height }: { scan: ScanSummary; height: number }) {
   const { t } = useTranslation();
   const { accent, divider } = usePalette();
-  const reducedMotion = useReducedMotion();
   const percent = percentDone(scan);
   return (
     <View
@@ -28,7 +26,7 @@ export function ProgressBar({ scan, height }: { scan: ScanSummary; height: numbe
         borderWidth={0}
         color={accent}
         unfilledColor={divider}
-        animated={!reducedMotion}
+        animated={false}
       />
     </View>
   );

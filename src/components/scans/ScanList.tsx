@@ -65,9 +65,9 @@ export function ScanList({ entries, ...rest }: Props) {
   return (
     <CardList
       items={entries}
-      keyOf={({ key }) => key}
-      kindOf={({ kind }) => kind}
-      render={({ view }) => view}
+      getKey={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      renderItem={({ view }) => view}
       {...rest}
     />
   );

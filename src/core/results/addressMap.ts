@@ -5,7 +5,7 @@ import type { HostResult } from './host';
 export const CELL_STATES = ['open', 'closed', 'silent', 'tooSlow', 'leftOut', 'unchecked'] as const;
 export type CellState = (typeof CELL_STATES)[number];
 
-interface Cell {
+export interface Cell {
   ip: string;
   state: CellState;
 }

@@ -4,6 +4,7 @@ import type { Scan } from '../scanning/scan';
 import { listAddresses, toNumber } from '../targets/addresses';
 import { requireTarget } from '../targets/parseTarget';
 import type { HostResult } from './host';
+import { fold } from './search';
 
 /** A scan with all that is stored about it: every finished address, and its project's devices. */
 export interface ScanRecord {
@@ -40,7 +41,10 @@ export function hostRows({ scan, hosts, devices }: ScanRecord): HostRow[] {
       return {
         ip: host.ip,
         name: details.name ?? host.name,
-        open: host.openPorts.flatMap((port) => entries.get(port) ?? []).sort((a, b) => a.port - b.port),
+        open: host.openPorts
+          .map((port) => entries.get(port))
+          .filter((entry) => entry !== undefined)
+          .sort((a, b) => a.port - b.port),
         isPhone: host.ip === scan.phoneAddress,
         host,
         details,
@@ -61,13 +65,23 @@ export function devicesOf({ scan, devices }: ScanRecord): Device[] {
 export const countOpenPorts = (rows: readonly HostRow[]) =>
   rows.reduce((sum, row) => sum + row.open.length, 0);
 
-const names = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+const SORT_KEY_DIGIT_COUNT = 20;
 
-/** Takes rows in IP order, which settles ties. Blank names come last, and the most open ports first. */
+/** Natural order that ignores case and accents. Keys are precomputed, which is faster than `Intl.Collator`. */
+function sortByName(rows: readonly HostRow[]): HostRow[] {
+  const createSortKey = (name: string) =>
+    fold(name).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'));
+  const namedRows = rows
+    .map((row) => ({ row, sortKey: createSortKey(row.name ?? '') }))
+    .filter(({ row }) => row.name)
+    .sort((a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey))
+    .map(({ row }) => row);
+  return [...namedRows, ...rows.filter((row) => !row.name)];
+}
+
+/** `rows` must be in IP order, which breaks ties. Unnamed rows sort last; open-port counts sort descending. */
 export function sortRows(rows: readonly HostRow[], order: HostOrder): readonly HostRow[] {
   if (order === 'ip') return rows;
   if (order === 'openPorts') return [...rows].sort((a, b) => b.open.length - a.open.length);
-  return [...rows].sort((a, b) =>
-    a.name && b.name ? names.compare(a.name, b.name) : Number(!a.name) - Number(!b.name),
-  );
+  return sortByName(rows);
 }

@@ -1,3 +1,4 @@
+import { portText, type PortEntry } from '../ports/portSet';
 import type { HostRow } from './hostRows';
 
 const PLAIN: Record<string, string> = { ß: 'ss', ø: 'o', æ: 'ae', œ: 'oe', ł: 'l', đ: 'd', ı: 'i', '’': "'" };
@@ -14,41 +15,55 @@ export const fold = (text: string) =>
 const spellings = (word: string) =>
   /^[\d.,]*[.,][\d.,]*$/.test(word) ? [word, word.replace(/,/g, '.').replace(/\b0+(?=\d)/g, '')] : [word];
 
-/** A test of folded text for every word of the query. */
-export function matcher(query: string): (folded: string) => boolean {
-  const words = fold(query)
+/** Returns one predicate per word of `query`. Each takes text that `fold` has normalized. */
+function createWordPredicates(query: string): ((foldedText: string) => boolean)[] {
+  return fold(query)
     .split(/[,;]?\s+|[,;]$/)
     .filter(Boolean)
-    .map(spellings);
-  return (folded) => words.every((forms) => forms.some((form) => folded.includes(form)));
+    .map(spellings)
+    .map((variants) => (foldedText) => variants.some((variant) => foldedText.includes(variant)));
 }
 
-/** Returns a search over hosts. Only open ports count, since every host has every port checked. */
-export function createHostSearch() {
-  const folded = new WeakMap<object, string>();
-  function once(key: object, text: () => string) {
-    const value = folded.get(key) ?? text();
-    folded.set(key, value);
-    return value;
-  }
-  const textOf = (row: HostRow) =>
-    once(row, () => {
-      const { name, manufacturer, note, tags } = row.details;
-      const ports = row.open.map((entry) => once(entry, () => fold(`${entry.port} ${entry.label}`)));
-      return `${fold([row.ip, name, row.host.name, manufacturer, note, ...tags].join('\n'))}\n${ports.join('\n')}`;
-    });
+/** Returns a predicate that is true if `foldedText` contains every word of `query`. */
+export function createMatcher(query: string): (foldedText: string) => boolean {
+  const wordPredicates = createWordPredicates(query);
+  return (foldedText) => wordPredicates.every((containsWord) => containsWord(foldedText));
+}
 
-  return (rows: readonly HostRow[], query: string): readonly HostRow[] => {
-    if (query.trim() === '') return rows;
-    const matches = matcher(query);
-    return rows.filter((row) => matches(textOf(row)));
-  };
+const searchTextCache = new WeakMap<HostRow, string>();
+
+function getSearchText(row: HostRow): string {
+  let searchText = searchTextCache.get(row);
+  if (searchText === undefined) {
+    const { name, manufacturer, note, tags } = row.details;
+    searchText = fold([row.ip, name, row.host.name, manufacturer, note, ...tags].join('\n'));
+    searchTextCache.set(row, searchText);
+  }
+  return searchText;
+}
+
+/** Returns the `rows` that match every word of `query`. Of `scannedPorts`, only a row's open ports match. */
+export function searchHosts(
+  rows: readonly HostRow[],
+  scannedPorts: readonly PortEntry[],
+  query: string,
+): readonly HostRow[] {
+  let matchingRows = rows;
+  for (const containsWord of createWordPredicates(query)) {
+    const matchingPorts = scannedPorts.filter((entry) => containsWord(fold(portText(entry))));
+    matchingRows = matchingRows.filter(
+      (row) =>
+        containsWord(getSearchText(row)) ||
+        matchingPorts.some(({ port }) => row.host.openPorts.includes(port)),
+    );
+  }
+  return matchingRows;
 }
 
 const MOST_SUGGESTIONS = 6;
 
 /** Earlier entries that could complete what is being typed. */
 export function suggestions(earlier: readonly string[], typed: string): string[] {
-  const matches = matcher(typed);
+  const matches = createMatcher(typed);
   return earlier.filter((entry) => entry !== typed.trim() && matches(fold(entry))).slice(0, MOST_SUGGESTIONS);
 }

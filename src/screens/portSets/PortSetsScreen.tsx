@@ -32,7 +32,7 @@ export function PortSetsScreen() {
             .join(' · ')}
         </Hint>
       </Wrap>
-      <BadgeList labels={set.entries.map(portText)} most={MAX_PORTS} />
+      <BadgeList labels={set.entries.map(portText)} maxCount={MAX_PORTS} />
       <Wrap>
         <Button
           look="plain"
@@ -66,8 +66,8 @@ export function PortSetsScreen() {
         {(sets) => (
           <CardList
             items={sets}
-            keyOf={({ id }) => id}
-            render={card}
+            getKey={({ id }) => id}
+            renderItem={card}
             footer={sets.length === 1 && <Hint centred>{t('portSet.onlyDefault')}</Hint>}
           />
         )}

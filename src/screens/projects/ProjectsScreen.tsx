@@ -26,8 +26,8 @@ export function ProjectsScreen() {
         {(projects) => (
           <CardList
             items={projects}
-            keyOf={({ id }) => id}
-            render={(project) => <ProjectCard project={project} />}
+            getKey={({ id }) => id}
+            renderItem={(project) => <ProjectCard project={project} />}
             footer={
               projects.length === 0 && (
                 <Placeholder icon="business-outline" title={t('project.empty')} body={t('project.emptyBody')}>

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList } from '../../components/common/CardList';
 import { Chip, ChipChoice, ChipRow } from '../../components/common/Chip';
 import { Wrap } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
@@ -8,7 +7,7 @@ import { Placeholder } from '../../components/common/Placeholder';
 import { Screen } from '../../components/common/Screen';
 import { SearchBox } from '../../components/common/SearchBox';
 import { AddressMap } from '../../components/map/AddressMap';
-import { HostCard } from '../../components/results/HostCard';
+import { HostCardList } from '../../components/results/HostCardList';
 import { Meanings } from '../../components/results/Meanings';
 import { ResultActions } from '../../components/results/ResultActions';
 import { ResultNotices } from '../../components/results/ResultNotices';
@@ -22,13 +21,12 @@ import {
   type HostOrder,
   type ScanRecord,
 } from '../../core/results/hostRows';
-import { createHostSearch } from '../../core/results/search';
+import { searchHosts } from '../../core/results/search';
 import { uniformAddresses } from '../../core/results/uniform';
 import type { ScreenProps } from '../../navigation/routes';
 
 function HostList({ record }: { record: ScanRecord }) {
   const { t } = useTranslation();
-  const [search] = useState(createHostSearch);
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<HostOrder>('ip');
   const [showMap, setShowMap] = useState(false);
@@ -41,9 +39,12 @@ function HostList({ record }: { record: ScanRecord }) {
     () => sortRows(onlyDifferent ? rows.filter(({ ip }) => !alike.has(ip)) : rows, order),
     [rows, alike, onlyDifferent, order],
   );
-  const shown = useMemo(() => search(sorted, query), [search, sorted, query]);
+  const matchingRows = useMemo(
+    () => searchHosts(sorted, scan.portsSnapshot, query),
+    [sorted, scan.portsSnapshot, query],
+  );
 
-  function emptyState() {
+  function renderEmptyState() {
     if (sorted.length > 0)
       return <Placeholder icon="search" title={t('results.noMatch')} body={t('results.noMatchBody')} />;
     if (rows.length > 0) return <Placeholder icon="funnel-outline" title={t('results.noneDiffer')} />;
@@ -53,7 +54,9 @@ function HostList({ record }: { record: ScanRecord }) {
   }
 
   return (
-    <CardList
+    <HostCardList
+      scan={scan}
+      rows={matchingRows}
       header={
         <>
           <SummaryCard record={record} rows={rows} />
@@ -93,10 +96,8 @@ function HostList({ record }: { record: ScanRecord }) {
           )}
         </>
       }
-      items={shown}
-      keyOf={({ ip }) => ip}
-      render={(row) => <HostCard row={row} scanId={scan.id} portsChecked={scan.portsSnapshot.length} />}
-      footer={shown.length === 0 && emptyState()}
+
+      footer={matchingRows.length === 0 && renderEmptyState()}
     />
   );
 }

@@ -1,66 +1,43 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
-import { CardList } from '../../components/common/CardList';
+import { useDebounce } from 'use-debounce';
 import { Wrap } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
-import { Hint, SectionTitle } from '../../components/common/SectionTitle';
-import { AddressMap } from '../../components/map/AddressMap';
-import { InterruptNotice } from '../../components/progress/InterruptNotice';
-import { ProgressCard } from '../../components/progress/ProgressCard';
-import { HostCard } from '../../components/results/HostCard';
+import { ProgressList } from '../../components/progress/ProgressList';
+import { PauseButton, StopButton } from '../../components/progress/ScanControls';
 import { ResumeButton } from '../../components/scans/ResumeButton';
 import { WithScan } from '../../components/scans/WithScan';
-import { hostRows, type ScanRecord } from '../../core/results/hostRows';
+import type { ScanRecord } from '../../core/results/hostRows';
 import { isUnfinished } from '../../core/scanning/lifecycle';
-import { useAction } from '../../hooks/useAction';
 import { useStack, type ScreenProps } from '../../navigation/routes';
-import { useServices } from '../../providers/ServicesProvider';
+
+/** Not a multiple of the 250 ms progress interval, so the list and the overview render in different frames. */
+const LIST_THROTTLE_MS = 625;
 
 function ScanProgress({ record }: { record: ScanRecord }) {
   const { t } = useTranslation();
-  const { scanner } = useServices();
   const stack = useStack();
-  const { scan, hosts } = record;
-  const found = useMemo(() => hostRows(record).reverse(), [record]);
-  const [pause] = useAction(() => scanner.pause(scan.id));
-  // Stop asks nothing: whoever taps it beside a controller wants the probes to end now.
-  const [stop] = useAction(() => scanner.stop(scan.id));
+  const { scan } = record;
+  // `useDeferredValue` cannot replace this: FlashList mutates state during render and throws if React discards one.
+  const [throttledRecord] = useDebounce(record, LIST_THROTTLE_MS, { maxWait: LIST_THROTTLE_MS });
 
-  const over = useIsFocused() && !isUnfinished(scan);
+  const shouldOpenResults = useIsFocused() && !isUnfinished(scan);
   useEffect(() => {
-    if (over) stack.replace('Results', { scanId: scan.id });
-  }, [over, stack, scan.id]);
+    if (shouldOpenResults) stack.replace('Results', { scanId: scan.id });
+  }, [shouldOpenResults, stack, scan.id]);
 
   return (
     <Screen
       title={t('progress.title')}
       footer={
         <Wrap>
-          {scan.status === 'running' ? (
-            <Button look="tinted" icon="pause" label={t('progress.pause')} onPress={pause} />
-          ) : (
-            <ResumeButton scan={scan} />
-          )}
-          <Button look="tinted" tone="danger" icon="stop" label={t('progress.stop')} onPress={stop} once />
+          {scan.status === 'running' ? <PauseButton scanId={scan.id} /> : <ResumeButton scan={scan} />}
+          <StopButton scanId={scan.id} />
         </Wrap>
       }
     >
-      <CardList
-        header={
-          <>
-            {scan.interruptReason && <InterruptNotice reason={scan.interruptReason} />}
-            <ProgressCard scan={scan} />
-            <AddressMap targetInput={scan.targetInput} leftOut={scan.leftOut} hosts={hosts} />
-            <SectionTitle title={t('progress.found')} />
-          </>
-        }
-        items={found}
-        keyOf={({ ip }) => ip}
-        render={(row) => <HostCard row={row} scanId={scan.id} portsChecked={scan.portsSnapshot.length} />}
-        footer={found.length === 0 && <Hint>{t('progress.nothingYet')}</Hint>}
-      />
+      <ProgressList record={throttledRecord} />
     </Screen>
   );
 }
