@@ -14,6 +14,12 @@ export const test = base.extend<{ app: Driver; expectedErrors: RegExp | null }>(
     page.on('websocket', (socket) => requests.push(socket.url()));
     context.on('request', (request) => requests.push(request.url()));
 
+    // Without these APIs, React's development build skips its profiling. Its warnings are unaffected.
+    await context.addInitScript(() => {
+      delete console.timeStamp;
+      delete console.createTask;
+    });
+
     await run(new Driver(page));
 
     expect(errors.filter((error) => !expectedErrors?.test(error))).toEqual([]);
