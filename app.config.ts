@@ -42,7 +42,6 @@ export function portcallConfig(root: string): ExpoConfig {
         'android.permission.CHANGE_NETWORK_STATE',
       ],
     },
-    web: { favicon: asset('favicon.png') },
     plugins: [
       ['expo-splash-screen', { image: asset('splash.png'), imageWidth: 200, backgroundColor: ACCENT }],
       ['expo-localization', { supportedLocales: ['en', 'de'] }],
