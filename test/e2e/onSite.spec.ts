@@ -93,7 +93,9 @@ test('a saved target keeps what it leaves out, through Resume and Scan again', a
   await app.finish('Scan again');
   await app.checkbox('Map').check();
   await expect(
-    page.getByRole('img', { name: 'Address map. Open port 1, Active, none open 1, No answer 1, Left out 2' }),
+    page.getByRole('img', {
+      name: 'Address map. 1 with open ports, 1 active, none open, 1 with no answer, 2 left out',
+    }),
   ).toBeVisible();
   expect(app.probed()).toEqual(inLine(10, 13, 14));
   expect(app.probes.filter(({ port }) => port === 502)).toEqual([]);

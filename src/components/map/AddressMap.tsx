@@ -5,7 +5,6 @@ import Svg, { Path } from 'react-native-svg';
 import { mapCells } from '../../core/results/addressMap';
 import type { HostResult } from '../../core/results/host';
 import { isIpv6 } from '../../core/targets/addresses';
-import { useWords } from '../../providers/WordsProvider';
 import { usePalette } from '../../theme/usePalette';
 import { Card } from '../common/Card';
 import { Wrap } from '../common/Layout';
@@ -24,14 +23,13 @@ interface Props {
 
 export const AddressMap = memo(function AddressMap({ targetInput, leftOut, hosts, labelled }: Props) {
   const { t } = useTranslation();
-  const words = useWords();
   const palette = usePalette();
   const cells = mapCells(targetInput, leftOut, hosts);
   const grid = createGrid(cells, labelled || cells.length <= 64 ? 16 : 32);
   const layers = createLayers(cells, grid).map(({ state, path, cellCount }) => ({
     state,
     path,
-    label: `${t(`map.state.${state}`)} ${words.number(cellCount)}`,
+    label: t(`map.state.${state}`, { amount: cellCount }),
   }));
 
   const hasAxisLabels = labelled && !isIpv6(targetInput);

@@ -23,7 +23,7 @@ function RangeTitle({ target, count }: { target: string; count: number }) {
       <AppText size="small" color="secondary" mono>
         {target}
       </AppText>
-      <Hint>{t('scans.count', { count })}</Hint>
+      <Hint>· {t('scans.count', { count })}</Hint>
     </Wrap>
   );
 }
