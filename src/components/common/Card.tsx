@@ -2,6 +2,7 @@ import { Children, Fragment, isValidElement, type PropsWithChildren } from 'reac
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import type { Tone } from '../../theme/colors';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { Touch } from './Touch';
@@ -15,10 +16,11 @@ interface Props extends PropsWithChildren {
 
 /** A card's surface, without padding. */
 export function Surface({ children, edge, testID }: Omit<Props, 'onPress'>) {
-  const { card, shadow, tones } = usePalette();
+  const { tones } = usePalette();
+  const themedStyles = useThemedStyles();
   const edgeStyle = edge && { borderLeftWidth: 4, borderLeftColor: tones[edge].ink };
   return (
-    <View testID={testID} style={[styles.surface, { backgroundColor: card, boxShadow: shadow }, edgeStyle]}>
+    <View testID={testID} style={[styles.surface, themedStyles.surface, edgeStyle]}>
       {children}
     </View>
   );
@@ -52,6 +54,10 @@ export function RowCard({ children }: PropsWithChildren) {
     </Surface>
   );
 }
+
+const useThemedStyles = createThemedStyles(({ card, shadow }) =>
+  StyleSheet.create({ surface: { backgroundColor: card, boxShadow: shadow } }),
+);
 
 const styles = StyleSheet.create({
   surface: { borderRadius: radius.card, overflow: 'hidden' },

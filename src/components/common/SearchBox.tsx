@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
@@ -18,14 +18,14 @@ interface Props {
   onSearch(query: string): void;
 }
 
-export function SearchBox({ label, placeholder, onSearch }: Props) {
+export const SearchBox = memo(function SearchBox({ label, placeholder, onSearch }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   const [text, setText] = useState('');
   const [focused, setFocused] = useState(false);
   const search = useDebouncedCallback(onSearch, 60, { leading: true });
 
-  function change(next: string) {
+  function updateText(next: string) {
     setText(next);
     if (next.length <= TEXT_LIMITS.search) search(next);
   }
@@ -46,7 +46,7 @@ export function SearchBox({ label, placeholder, onSearch }: Props) {
           placeholderTextColor={palette.placeholder}
           keyboardAppearance={palette.dark ? 'dark' : 'light'}
           value={text}
-          onChangeText={change}
+          onChangeText={updateText}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           autoCapitalize="none"
@@ -59,7 +59,7 @@ export function SearchBox({ label, placeholder, onSearch }: Props) {
             icon="close-circle"
             tone="neutral"
             label={t('common.clearSearch')}
-            onPress={() => change('')}
+            onPress={() => updateText('')}
           />
         )}
       </Inline>
@@ -68,7 +68,7 @@ export function SearchBox({ label, placeholder, onSearch }: Props) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { paddingLeft: space.m, borderWidth: 1, borderRadius: radius.control },

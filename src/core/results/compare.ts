@@ -58,7 +58,7 @@ export function compareScans(a: ScanRecord, b: ScanRecord): Comparison {
         otherState: other.closedPorts.includes(entry.port) ? 'closed' : 'timeout',
       }));
 
-  function changesOf(row: HostRow): HostChange[] {
+  function listChanges(row: HostRow): HostChange[] {
     const spots = [before.blindSpot(row.ip), after.blindSpot(row.ip)];
     const reason = BLIND_SPOTS.find((spot) => spots.includes(spot));
     if (reason) return [{ kind: 'notCompared', row, reason }];
@@ -79,12 +79,10 @@ export function compareScans(a: ScanRecord, b: ScanRecord): Comparison {
     ].filter(({ ports }) => ports.length > 0);
   }
 
-  const changes =
-    a.scan.id === b.scan.id ? [] : [...new Map([...before.rows, ...after.rows]).values()].flatMap(changesOf);
-  changes.sort(
-    (x, y) =>
-      CHANGE_KINDS.indexOf(x.kind) - CHANGE_KINDS.indexOf(y.kind) || compareAddresses(x.row.ip, y.row.ip),
-  );
+  const rowsByIp = new Map([...before.rows, ...after.rows]);
+  const sortedRows = [...rowsByIp.values()].sort((x, y) => compareAddresses(x.ip, y.ip));
+  const changesInIpOrder = a.scan.id === b.scan.id ? [] : sortedRows.flatMap(listChanges);
+  const changes = CHANGE_KINDS.flatMap((kind) => changesInIpOrder.filter((change) => change.kind === kind));
   const unsharedPorts = [...earlier.scan.portsSnapshot, ...later.scan.portsSnapshot]
     .filter(({ port }) => !shared(port))
     .sort((x, y) => x.port - y.port);

@@ -1,7 +1,7 @@
 import type { ScanRecord } from './hostRows';
 
 const FEWEST_ADDRESSES = 8;
-const NEARLY_ALL = 0.9;
+const MIN_UNIFORM_RATIO = 0.9;
 
 /**
  * The addresses that a firewall or proxy is probably answering for: none, unless nearly every checked
@@ -12,14 +12,17 @@ export function uniformAddresses({ scan, hosts }: Pick<ScanRecord, 'scan' | 'hos
   // Active hosts are stored sooner than silent ones, so the start of a scan proves nothing.
   if (checked.length < Math.max(FEWEST_ADDRESSES, Math.min(scan.totalHosts / 2, 64))) return new Set();
 
-  const byAnswers = new Map<string, string[]>();
+  const minGroupSize = Math.floor(checked.length * MIN_UNIFORM_RATIO);
+  // With more groups than this, none can reach `minGroupSize`.
+  const maxGroupCount = checked.length - minGroupSize + 1;
+  const groupsBySignature = new Map<string, string[]>();
   for (const host of checked) {
     if (!host.active) continue;
-    const answers = `${host.openPorts.join()}/${host.closedPorts.join()}`;
-    const group = byAnswers.get(answers) ?? [];
+    const signature = `${host.openPorts.join()}/${host.closedPorts.join()}`;
+    const group = groupsBySignature.get(signature) ?? [];
     group.push(host.ip);
-    byAnswers.set(answers, group);
+    groupsBySignature.set(signature, group);
+    if (groupsBySignature.size > maxGroupCount) return new Set();
   }
-  const needed = Math.floor(checked.length * NEARLY_ALL);
-  return new Set([...byAnswers.values()].find((group) => group.length >= needed));
+  return new Set([...groupsBySignature.values()].find((group) => group.length >= minGroupSize));
 }
