@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/common/Chip';
 import { Loaded } from '../../components/common/Loaded';
 import { Placeholder } from '../../components/common/Placeholder';
 import { Screen } from '../../components/common/Screen';
@@ -8,6 +7,7 @@ import { Hint } from '../../components/common/SectionTitle';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { LapseNotice } from '../../components/premium/LapseNotice';
 import { ProjectCard } from '../../components/projects/ProjectCard';
+import { ArchiveToggle } from '../../components/scans/ArchiveToggle';
 import {
   rangeEntries,
   ScanList,
@@ -28,16 +28,8 @@ export function HomeScreen() {
 
   const { pinned, unfinished, rest, archived } = shelve(scans.data ?? []);
   const unfiled = rest.filter(({ projectId }) => projectId === null);
-  const toggle = (
-    <Chip
-      role="checkbox"
-      icon="archive-outline"
-      label={t('scans.archived')}
-      checked={showArchived}
-      onPress={() => setShowArchived(!showArchived)}
-    />
-  );
-  const toggleEntry = (title: string) => ({ ...titleEntry('toggle', title, toggle), kind: 'toggle' });
+  const archiveToggle = <ArchiveToggle checked={showArchived} onChange={setShowArchived} />;
+  const toggleEntry = (title: string) => ({ ...titleEntry('toggle', title, archiveToggle), kind: 'toggle' });
 
   function entries(): Entry[] {
     if (!scans.data || !projects.data) return [];

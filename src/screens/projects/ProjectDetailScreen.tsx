@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../components/common/ActionMenu';
 import { Button } from '../../components/common/Button';
 import { RowCard } from '../../components/common/Card';
-import { Chip } from '../../components/common/Chip';
 import { Gone, Loaded } from '../../components/common/Loaded';
 import { Placeholder } from '../../components/common/Placeholder';
 import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
 import { SectionTitle } from '../../components/common/SectionTitle';
+import { ArchiveToggle } from '../../components/scans/ArchiveToggle';
 import { rangeEntries, ScanList, sectionEntries, titleEntry } from '../../components/scans/ScanList';
 import { portSetOrDefault, type PortSet } from '../../core/ports/portSet';
 import type { Project } from '../../core/projects/project';
@@ -44,15 +44,7 @@ function ProjectDetail({ project, portSet, targets, scans }: Props) {
 
   const { pinned, unfinished, rest, archived } = shelve(scans);
   const listed = showArchived ? archived : [...unfinished, ...rest];
-  const toggle = (
-    <Chip
-      role="checkbox"
-      icon="archive-outline"
-      label={t('scans.archived')}
-      checked={showArchived}
-      onPress={() => setShowArchived(!showArchived)}
-    />
-  );
+  const archiveToggle = <ArchiveToggle checked={showArchived} onChange={setShowArchived} />;
 
   return (
     <Screen
@@ -98,7 +90,7 @@ function ProjectDetail({ project, portSet, targets, scans }: Props) {
         }
         entries={[
           ...sectionEntries(t('scans.pinned'), pinned),
-          titleEntry('scans', t('export.scans'), toggle),
+          titleEntry('scans', t('export.scans'), archiveToggle),
           ...rangeEntries(listed),
         ]}
         footer={
