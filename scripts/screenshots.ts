@@ -17,9 +17,11 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
-async function saveStrip(page: Page, shots: Buffer[]) {
+async function saveStrip(page: Page, screenshots: Buffer[]) {
   await page.setViewportSize({ width: 1000, height: 440 });
-  const images = shots.map((shot) => `<img src="data:image/png;base64,${shot.toString('base64')}">`);
+  const images = screenshots.map(
+    (screenshot) => `<img src="data:image/png;base64,${screenshot.toString('base64')}">`,
+  );
   await page.setContent(`<style>body { display: flex; gap: 8px; margin: 0; padding: 8px; background: #8c8c8c }
     img { flex: 1; min-width: 0; border-radius: 12px }</style>${images.join('')}`);
   await page.screenshot({ path: 'docs/images/screens.png', clip: { x: 0, y: 0, width: 1000, height: 440 } });
@@ -35,12 +37,13 @@ test.describe(() => {
         if (payload.includes('"print"')) report = JSON.parse(String(payload)).argument.html;
       }),
     );
-    const shots: Buffer[] = [];
-    const shoot = async () => {
+    const screenshots: Buffer[] = [];
+    const captureScreenshot = async () => {
       await expect(app.text('Scan completed')).toBeHidden();
       await page.mouse.move(0, 0);
-      await page.waitForTimeout(400);
-      shots.push(await page.screenshot());
+      // Longer than Expo's refresh indicator, which shows when a test writes a file in the project.
+      await page.waitForTimeout(1500);
+      screenshots.push(await page.screenshot());
     };
 
     await app.open({
@@ -54,11 +57,11 @@ test.describe(() => {
     await app.createProject('Bottling line 2', '192.168.1.0/24');
     await app.tap('New scan');
     await app.checkbox('20000 DNP3').click();
-    await shoot();
+    await captureScreenshot();
     await page.emulateMedia({ colorScheme: 'dark' });
     await app.tap('Start');
     await expect(app.text(/^[45]\d%$/)).toBeVisible(SCAN_TIME);
-    await shoot();
+    await captureScreenshot();
     await page.emulateMedia({ colorScheme: 'light' });
     await app.results();
     await app.rename('Line 2 commissioning');
@@ -68,9 +71,9 @@ test.describe(() => {
       tags: 'cabinet 4, steam',
       note: 'Boiler PLC. Spare patch lead on port 7.',
     });
-    await shoot();
+    await captureScreenshot();
     await app.host('192.168.1.10').click();
-    await shoot();
+    await captureScreenshot();
     await app.back();
     await app.describe('192.168.1.11', { manufacturer: 'Siemens', tags: 'filler' });
 
@@ -86,10 +89,10 @@ test.describe(() => {
     await app.finish('Scan again');
     await app.rename('Service visit');
     await app.tap('Compare');
-    await shoot();
+    await captureScreenshot();
 
     const canvas = await context.newPage();
-    await saveStrip(canvas, shots);
+    await saveStrip(canvas, screenshots);
     await canvas.setContent(report);
     await canvas.locator('section').first().screenshot({ path: 'docs/images/report.png' });
   });

@@ -3,9 +3,19 @@ import type { ScanSummary } from '../core/scanning/summary';
 import { useAppSelector } from '../store';
 import { useDevices, useHosts, useScan } from './useStored';
 
-/** A stored scan with its live state. One that is stored as running and isn't was cut off. */
-export function useLiveScan<Stored extends ScanSummary | null | undefined>(stored: Stored): Stored {
-  const live = useAppSelector(({ live }) => (live.scan?.id === stored?.id ? live.scan : null));
+/**
+ * Merges `stored` with the scan's state in Redux. A scan stored as `running` without such state is `interrupted`.
+ * With `trackCounters: false`, only a change of status re-renders the caller.
+ */
+export function useLiveScan<Stored extends ScanSummary | null | undefined>(
+  stored: Stored,
+  { trackCounters = true } = {},
+): Stored {
+  const live = useAppSelector(
+    ({ live }) => (live.scan?.id === stored?.id ? live.scan : null),
+    (previous, next) =>
+      trackCounters ? previous === next : previous?.id === next?.id && previous?.status === next?.status,
+  );
   return useMemo(() => {
     if (stored && live) return { ...stored, ...live };
     return stored?.status === 'running'

@@ -65,7 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     paddingVertical: 3,
     borderRadius: radius.card,
-    overflow: 'hidden',
   },
 });
 

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, space } from '../../theme/metrics';
 
@@ -7,7 +7,6 @@ interface Props<Item> {
   items: readonly Item[];
   getKey(item: Item): string;
   getItemType?(item: Item): string;
-  /** While this reference is stable, a change of `header` or `footer` re-renders no row. */
   renderItem(item: Item): ReactElement;
   /** Above the header, from edge to edge. */
   banner?: ReactNode;
@@ -28,16 +27,12 @@ export function CardList<Item>({
   footer,
   drawDistance = 250,
 }: Props<Item>) {
-  const renderRow = useCallback(
-    ({ item }: { item: Item }) => <View style={styles.block}>{renderItem(item)}</View>,
-    [renderItem],
-  );
   return (
     <FlashList
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}
-      renderItem={renderRow}
+      renderItem={({ item }) => <View style={styles.block}>{renderItem(item)}</View>}
       drawDistance={drawDistance}
       ListHeaderComponent={
         <>

@@ -1,26 +1,30 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Scan } from '../../core/scanning/scan';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../providers/ServicesProvider';
 import { Button } from '../common/Button';
+import { Wrap } from '../common/Layout';
+import { ResumeButton } from '../scans/ResumeButton';
 
 interface Props {
-  scanId: string;
+  scan: Scan;
+  isRunning: boolean;
 }
 
-export const PauseButton = memo(function PauseButton({ scanId }: Props) {
+export function ScanControls({ scan, isRunning }: Props) {
   const { t } = useTranslation();
   const { scanner } = useServices();
-  const [pauseScan] = useAction(() => scanner.pause(scanId));
-  return <Button look="tinted" icon="pause" label={t('progress.pause')} onPress={pauseScan} />;
-});
-
-/** Has no confirmation dialog, because probes would continue while the dialog is open. */
-export const StopButton = memo(function StopButton({ scanId }: Props) {
-  const { t } = useTranslation();
-  const { scanner } = useServices();
-  const [stopScan] = useAction(() => scanner.stop(scanId));
+  const [pauseScan] = useAction(() => scanner.pause(scan.id));
+  // Stop has no confirmation dialog, because probes would continue while the dialog is open.
+  const [stopScan] = useAction(() => scanner.stop(scan.id));
   return (
-    <Button look="tinted" tone="danger" icon="stop" label={t('progress.stop')} onPress={stopScan} once />
+    <Wrap>
+      {isRunning ? (
+        <Button look="tinted" icon="pause" label={t('progress.pause')} onPress={pauseScan} />
+      ) : (
+        <ResumeButton scan={scan} />
+      )}
+      <Button look="tinted" tone="danger" icon="stop" label={t('progress.stop')} onPress={stopScan} once />
+    </Wrap>
   );
-});
+}

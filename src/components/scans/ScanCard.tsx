@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isUnfinished } from '../../core/scanning/lifecycle';
@@ -15,17 +17,24 @@ import { ProgressBar } from './ProgressBar';
 import { ResumeButton } from './ResumeButton';
 import { ScanStatusBadge } from './ScanStatusBadge';
 
-export function ScanCard({ stored }: { stored: ScanSummary }) {
+interface Props {
+  stored: ScanSummary;
+}
+
+const ScanCardContent = memo(function ScanCardContent({
+  stored,
+  trackCounters,
+}: Props & { trackCounters: boolean }) {
   const { t } = useTranslation();
   const { when } = useWords();
   const stack = useStack();
-  const scan = useLiveScan(stored);
+  const scan = useLiveScan(stored, { trackCounters });
   const running = scan.status === 'running';
-  const open = (screen: 'ScanProgress' | 'Results') => stack.navigate(screen, { scanId: scan.id });
+  const openScreen = (screen: 'ScanProgress' | 'Results') => stack.navigate(screen, { scanId: scan.id });
 
   return (
     <Surface testID="scan-card">
-      <CardBody onPress={() => open(running ? 'ScanProgress' : 'Results')}>
+      <CardBody onPress={() => openScreen(running ? 'ScanProgress' : 'Results')}>
         <Wrap spread>
           <Inline gap="xs">
             {scan.pinned && <Icon name="pin" tone="action" size={18} />}
@@ -45,11 +54,17 @@ export function ScanCard({ stored }: { stored: ScanSummary }) {
       </CardBody>
       {isUnfinished(scan) && !running && (
         <View style={styles.resume}>
-          <ResumeButton scan={scan} look="tinted" onResumed={() => open('ScanProgress')} />
+          <ResumeButton scan={scan} look="tinted" onResumed={() => openScreen('ScanProgress')} />
         </View>
       )}
     </Surface>
   );
+});
+
+/** Ignores progress events while another screen covers the card. */
+export function ScanCard({ stored }: Props) {
+  const isFocused = useIsFocused();
+  return <ScanCardContent stored={stored} trackCounters={isFocused && isUnfinished(stored)} />;
 }
 
 const styles = StyleSheet.create({ resume: { paddingHorizontal: space.l, paddingBottom: space.m } });

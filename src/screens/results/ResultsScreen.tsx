@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/common/CardList';
 import { Chip, ChipChoice, ChipRow } from '../../components/common/Chip';
 import { Wrap } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
@@ -7,7 +8,7 @@ import { Placeholder } from '../../components/common/Placeholder';
 import { Screen } from '../../components/common/Screen';
 import { SearchBox } from '../../components/common/SearchBox';
 import { AddressMap } from '../../components/map/AddressMap';
-import { HostCardList } from '../../components/results/HostCardList';
+import { HostCard } from '../../components/results/HostCard';
 import { Meanings } from '../../components/results/Meanings';
 import { ResultActions } from '../../components/results/ResultActions';
 import { ResultNotices } from '../../components/results/ResultNotices';
@@ -54,9 +55,10 @@ function HostList({ record }: { record: ScanRecord }) {
   }
 
   return (
-    <HostCardList
-      scan={scan}
-      rows={matchingRows}
+    <CardList
+      items={matchingRows}
+      getKey={({ ip }) => ip}
+      renderItem={(row) => <HostCard row={row} scanId={scan.id} portsChecked={scan.portsSnapshot.length} />}
       header={
         <>
           <SummaryCard record={record} rows={rows} />

@@ -1,52 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
-import { Wrap } from '../../components/common/Layout';
+import { Gone } from '../../components/common/Loaded';
 import { Screen } from '../../components/common/Screen';
 import { ProgressList } from '../../components/progress/ProgressList';
-import { PauseButton, StopButton } from '../../components/progress/ScanControls';
-import { ResumeButton } from '../../components/scans/ResumeButton';
-import { WithScan } from '../../components/scans/WithScan';
-import type { ScanRecord } from '../../core/results/hostRows';
+import { ScanControls } from '../../components/progress/ScanControls';
 import { isUnfinished } from '../../core/scanning/lifecycle';
-import { useStack, type ScreenProps } from '../../navigation/routes';
+import { useLiveScan } from '../../hooks/useScanRecord';
+import { useScan } from '../../hooks/useStored';
+import type { ScreenProps } from '../../navigation/routes';
 
-/** Not a multiple of the 250 ms progress interval, so the list and the overview render in different frames. */
-const LIST_THROTTLE_MS = 625;
-
-function ScanProgress({ record }: { record: ScanRecord }) {
+export function ScanProgressScreen({ navigation, route }: ScreenProps<'ScanProgress'>) {
   const { t } = useTranslation();
-  const stack = useStack();
-  const { scan } = record;
-  // `useDeferredValue` cannot replace this: FlashList mutates state during render and throws if React discards one.
-  const [throttledRecord] = useDebounce(record, LIST_THROTTLE_MS, { maxWait: LIST_THROTTLE_MS });
+  const { scanId } = route.params;
+  const scan = useLiveScan(useScan(scanId).data, { trackCounters: false });
 
-  const shouldOpenResults = useIsFocused() && !isUnfinished(scan);
+  const shouldOpenResults = useIsFocused() && scan && !isUnfinished(scan);
   useEffect(() => {
-    if (shouldOpenResults) stack.replace('Results', { scanId: scan.id });
-  }, [shouldOpenResults, stack, scan.id]);
+    if (shouldOpenResults) navigation.replace('Results', { scanId });
+  }, [shouldOpenResults, navigation, scanId]);
 
+  if (scan === null) return <Gone title={t('progress.title')} />;
   return (
     <Screen
       title={t('progress.title')}
-      footer={
-        <Wrap>
-          {scan.status === 'running' ? <PauseButton scanId={scan.id} /> : <ResumeButton scan={scan} />}
-          <StopButton scanId={scan.id} />
-        </Wrap>
-      }
+      footer={scan && <ScanControls scan={scan} isRunning={scan.status === 'running'} />}
     >
-      <ProgressList record={throttledRecord} />
+      <ProgressList scanId={scanId} />
     </Screen>
-  );
-}
-
-export function ScanProgressScreen({ route }: ScreenProps<'ScanProgress'>) {
-  const { t } = useTranslation();
-  return (
-    <WithScan scanId={route.params.scanId} title={t('progress.title')}>
-      {(record) => <ScanProgress record={record} />}
-    </WithScan>
   );
 }
