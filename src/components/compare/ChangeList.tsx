@@ -30,7 +30,7 @@ export function ChangeList({ a, b, header }: Props) {
   const ofKind = (kind: typeof filter) => changes.filter((change) => kind === 'all' || change.kind === kind);
   const shown = ofKind(filter);
 
-  function card(change: HostChange) {
+  function renderCard(change: HostChange) {
     const { kind, row } = change;
     const tone = CHANGE_TONES[kind];
     const open = () =>
@@ -71,7 +71,7 @@ export function ChangeList({ a, b, header }: Props) {
       }
       items={shown}
       getKey={({ kind, row }) => `${kind} ${row.ip}`}
-      renderItem={card}
+      renderItem={renderCard}
       footer={
         shown.length === 0 && (
           <Placeholder

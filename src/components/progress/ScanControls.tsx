@@ -6,12 +6,7 @@ import { Button } from '../common/Button';
 import { Wrap } from '../common/Layout';
 import { ResumeButton } from '../scans/ResumeButton';
 
-interface Props {
-  scan: Scan;
-  isRunning: boolean;
-}
-
-export function ScanControls({ scan, isRunning }: Props) {
+export function ScanControls({ scan }: { scan: Scan }) {
   const { t } = useTranslation();
   const { scanner } = useServices();
   const [pauseScan] = useAction(() => scanner.pause(scan.id));
@@ -19,7 +14,7 @@ export function ScanControls({ scan, isRunning }: Props) {
   const [stopScan] = useAction(() => scanner.stop(scan.id));
   return (
     <Wrap>
-      {isRunning ? (
+      {scan.status === 'running' ? (
         <Button look="tinted" icon="pause" label={t('progress.pause')} onPress={pauseScan} />
       ) : (
         <ResumeButton scan={scan} />

@@ -17,7 +17,7 @@ interface RecorderJob {
   onFailure(): void;
 }
 
-/** Names and stores findings beside the sweep, which never waits for it, and keeps the scan's counters. */
+/** Resolves names, stores findings and updates the scan's counters without blocking the sweep. */
 export class Recorder {
   readonly times: ProbeTimes;
   /** In the target's order, each with its index there. */

@@ -29,7 +29,10 @@ export function HomeScreen() {
   const { pinned, unfinished, rest, archived } = shelve(scans.data ?? []);
   const unfiled = rest.filter(({ projectId }) => projectId === null);
   const archiveToggle = <ArchiveToggle checked={showArchived} onChange={setShowArchived} />;
-  const toggleEntry = (title: string) => ({ ...titleEntry('toggle', title, archiveToggle), kind: 'toggle' });
+  const createToggleEntry = (title: string) => ({
+    ...titleEntry('toggle', title, archiveToggle),
+    kind: 'toggle',
+  });
 
   function entries(): Entry[] {
     if (!scans.data || !projects.data) return [];
@@ -38,7 +41,7 @@ export function HomeScreen() {
         const own = archived.filter(({ projectId }) => projectId === id);
         return own.length > 0 || id === null ? [titleEntry(String(id), name), ...rangeEntries(own)] : [];
       });
-      return [toggleEntry(t('scans.archive')), ...groups];
+      return [createToggleEntry(t('scans.archive')), ...groups];
     }
     const cards = projects.data.map((project) => ({
       key: project.id,
@@ -49,8 +52,8 @@ export function HomeScreen() {
       ...sectionEntries(t('scans.pinned'), pinned),
       ...sectionEntries(t('scans.unfinished'), unfinished),
       ...(cards.length > 0
-        ? [toggleEntry(t('tabs.projects')), ...cards, titleEntry('unfiled', t('project.unfiled'))]
-        : [toggleEntry(t('project.unfiled'))]),
+        ? [createToggleEntry(t('tabs.projects')), ...cards, titleEntry('unfiled', t('project.unfiled'))]
+        : [createToggleEntry(t('project.unfiled'))]),
       ...rangeEntries(unfiled),
     ];
   }

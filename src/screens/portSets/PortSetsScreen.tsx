@@ -22,7 +22,7 @@ export function PortSetsScreen() {
   const { locked, gate } = usePremiumGate();
   const edit = (params: StackRoutes['PortSetEditor']) => gate(() => stack.navigate('PortSetEditor', params));
 
-  const card = (set: PortSet) => (
+  const renderCard = (set: PortSet) => (
     <Card testID="port-set-card">
       <Wrap spread>
         <AppText strong>{nameOf(set)}</AppText>
@@ -67,7 +67,7 @@ export function PortSetsScreen() {
           <CardList
             items={sets}
             getKey={({ id }) => id}
-            renderItem={card}
+            renderItem={renderCard}
             footer={sets.length === 1 && <Hint centred>{t('portSet.onlyDefault')}</Hint>}
           />
         )}

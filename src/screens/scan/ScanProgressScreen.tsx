@@ -22,10 +22,7 @@ export function ScanProgressScreen({ navigation, route }: ScreenProps<'ScanProgr
 
   if (scan === null) return <Gone title={t('progress.title')} />;
   return (
-    <Screen
-      title={t('progress.title')}
-      footer={scan && <ScanControls scan={scan} isRunning={scan.status === 'running'} />}
-    >
+    <Screen title={t('progress.title')} footer={scan && <ScanControls scan={scan} />}>
       <ProgressList scanId={scanId} />
     </Screen>
   );
