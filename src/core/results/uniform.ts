@@ -13,8 +13,6 @@ export function uniformAddresses({ scan, hosts }: Pick<ScanRecord, 'scan' | 'hos
   if (checked.length < Math.max(FEWEST_ADDRESSES, Math.min(scan.totalHosts / 2, 64))) return new Set();
 
   const minGroupSize = Math.floor(checked.length * MIN_UNIFORM_RATIO);
-  // With more groups than this, none can reach `minGroupSize`.
-  const maxGroupCount = checked.length - minGroupSize + 1;
   const groupsBySignature = new Map<string, string[]>();
   for (const host of checked) {
     if (!host.active) continue;
@@ -22,7 +20,6 @@ export function uniformAddresses({ scan, hosts }: Pick<ScanRecord, 'scan' | 'hos
     const group = groupsBySignature.get(signature) ?? [];
     group.push(host.ip);
     groupsBySignature.set(signature, group);
-    if (groupsBySignature.size > maxGroupCount) return new Set();
   }
   return new Set([...groupsBySignature.values()].find((group) => group.length >= minGroupSize));
 }

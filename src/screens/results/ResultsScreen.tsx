@@ -98,7 +98,6 @@ function HostList({ record }: { record: ScanRecord }) {
           )}
         </>
       }
-
       footer={matchingRows.length === 0 && renderEmptyState()}
     />
   );
