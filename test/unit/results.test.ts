@@ -41,7 +41,7 @@ test.each([
   ['10,0,0,9', [9]],
   ['.*', []],
 ])('searching for %j finds %j', (query, expected) =>
-  expect(getLastOctets(searchHosts(rows, scanRecord.scan.portsSnapshot, query))).toEqual(expected),
+  expect(getLastOctets(searchHosts(rows, query))).toEqual(expected),
 );
 
 test.each([

@@ -39,6 +39,11 @@ export function LockBadge() {
   return <Badge tone="warning" icon="lock-closed" label={t('premium.badge')} />;
 }
 
+const OmittedCountBadge = memo(function OmittedCountBadge({ count }: { count: number }) {
+  const { t } = useTranslation();
+  return <Badge label={t('common.more', { amount: count })} />;
+});
+
 interface ListProps {
   labels: readonly string[];
   tone?: Tone;
@@ -47,14 +52,13 @@ interface ListProps {
 
 /** Renders the first `maxCount` labels as badges, followed by the number of omitted labels. */
 export function BadgeList({ labels, tone, maxCount = 10 }: ListProps) {
-  const { t } = useTranslation();
   const omittedCount = labels.length - maxCount;
   return (
     <Wrap gap="xs">
       {labels.slice(0, maxCount).map((label, index) => (
         <Badge key={index} label={label} tone={tone} />
       ))}
-      {omittedCount > 0 && <Badge label={t('common.more', { amount: omittedCount })} />}
+      {omittedCount > 0 && <OmittedCountBadge count={omittedCount} />}
     </Wrap>
   );
 }

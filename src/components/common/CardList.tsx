@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, space } from '../../theme/metrics';
 
@@ -12,9 +12,16 @@ interface Props<Item> {
   banner?: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
-  /** How far beyond the viewport rows are rendered, in points. */
-  drawDistance?: number;
 }
+
+/** The header is the first item, because FlashList adds a `ListHeaderComponent`'s height to its draw distance. */
+const HEADER_ITEM = Symbol('header');
+
+/** How far beyond the viewport rows are rendered, in points. New `items` render only what is visible. */
+const DRAW_DISTANCE = { initial: 0, scrolled: 250 };
+
+/** Offscreen rows that stay mounted. The header is evicted last, so any value above 0 preserves its state. */
+const RECYCLE_POOL_SIZE = 2;
 
 /** A virtualized list of cards, with the same padding as `Page`. */
 export function CardList<Item>({
@@ -25,21 +32,26 @@ export function CardList<Item>({
   banner,
   header,
   footer,
-  drawDistance = 250,
 }: Props<Item>) {
+  const data = useMemo<(Item | typeof HEADER_ITEM)[]>(() => [HEADER_ITEM, ...items], [items]);
+  const [scrolledItems, setScrolledItems] = useState<readonly Item[] | null>(null);
+  const headerElement = (
+    <>
+      {banner}
+      {header && <View style={styles.block}>{header}</View>}
+    </>
+  );
   return (
     <FlashList
-      data={items}
-      keyExtractor={getKey}
-      getItemType={getItemType}
-      renderItem={({ item }) => <View style={styles.block}>{renderItem(item)}</View>}
-      drawDistance={drawDistance}
-      ListHeaderComponent={
-        <>
-          {banner}
-          {header && <View style={styles.block}>{header}</View>}
-        </>
+      data={data}
+      keyExtractor={(item) => (item === HEADER_ITEM ? 'header' : getKey(item))}
+      getItemType={(item) => (item === HEADER_ITEM ? 'header' : getItemType?.(item))}
+      renderItem={({ item }) =>
+        item === HEADER_ITEM ? headerElement : <View style={styles.block}>{renderItem(item)}</View>
       }
+      drawDistance={scrolledItems === items ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.initial}
+      onScroll={() => setScrolledItems(items)}
+      maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
       ListFooterComponent={<View style={[styles.block, styles.last]}>{footer}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
@@ -43,6 +43,17 @@ export function ChipRow({ children }: PropsWithChildren) {
   return <Wrap style={styles.row}>{children}</Wrap>;
 }
 
+interface RadioChipProps {
+  label: string;
+  option: string;
+  checked: boolean;
+  onChange(option: string): unknown;
+}
+
+const RadioChip = memo(function RadioChip({ label, option, checked, onChange }: RadioChipProps) {
+  return <Chip role="radio" label={label} checked={checked} onPress={() => onChange(option)} />;
+});
+
 interface ChoiceProps<Value> {
   label: string;
   options: readonly Value[];
@@ -62,12 +73,12 @@ export function ChipChoice<Value extends string>({
   return (
     <Wrap role="radiogroup" aria-label={label} style={styles.row}>
       {options.map((option) => (
-        <Chip
+        <RadioChip
           key={option}
-          role="radio"
+          option={option}
           label={labelOf(option)}
           checked={option === value}
-          onPress={() => onChange(option)}
+          onChange={onChange}
         />
       ))}
     </Wrap>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
-import { hostRows, type HostRow, type ScanRecord } from '../../core/results/hostRows';
+import { hostRows, type ScanRecord } from '../../core/results/hostRows';
 import { useScanRecord } from '../../hooks/useScanRecord';
 import { CardList } from '../common/CardList';
 import { Loaded } from '../common/Loaded';
@@ -16,22 +16,12 @@ const HostList = memo(function HostList({ record }: { record: ScanRecord }) {
   const { t } = useTranslation();
   const { scan } = record;
   const rows = hostRows(record).reverse();
-  // The overview is an item because FlashList would add a header's height to its draw distance.
-  const items: ('overview' | HostRow)[] = ['overview', ...rows];
   return (
     <CardList
-      items={items}
-      getKey={(item) => (item === 'overview' ? item : item.ip)}
-      getItemType={(item) => (item === 'overview' ? item : 'host')}
-      renderItem={(item) =>
-        item === 'overview' ? (
-          <ProgressOverview scanId={scan.id} />
-        ) : (
-          <HostCard row={item} scanId={scan.id} portsChecked={scan.portsSnapshot.length} />
-        )
-      }
-      // On a crowded network each update replaces every rendered row.
-      drawDistance={50}
+      header={<ProgressOverview scanId={scan.id} />}
+      items={rows}
+      getKey={({ ip }) => ip}
+      renderItem={(row) => <HostCard row={row} scanId={scan.id} />}
       footer={rows.length === 0 && <Hint>{t('progress.nothingYet')}</Hint>}
     />
   );

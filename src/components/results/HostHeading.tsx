@@ -14,7 +14,7 @@ export function HostHeading({ row, children }: PropsWithChildren<{ row: HostRow 
         <AppText mono strong testID="host-ip">
           {row.ip}
         </AppText>
-        <Wrap>{children}</Wrap>
+        {children}
       </Wrap>
       {known !== '' && <Hint>{known}</Hint>}
     </View>

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import Papa from 'papaparse';
 import { partialText, portList } from '../results/describe';
-import { hostRows, sortRows, type ScanRecord } from '../results/hostRows';
+import { hostRows, listOpenPorts, sortRows, type ScanRecord } from '../results/hostRows';
 import { scanTitle } from '../scanning/summary';
 import type { ReportOptions } from './report';
 import { sharedProject } from './subject';
@@ -39,13 +39,13 @@ export function hostsCsv(
       dayjs(scan.startedAt).format('YYYY-MM-DD HH:mm Z'),
       scan.status === 'completed' ? t('status.completed') : partialText(scan, words),
     ];
-    return sortRows(hostRows(record), order).map(({ ip, name, open, details }) => [
-      ip,
-      name,
-      details.manufacturer,
-      portList(open),
-      details.tags.join(', '),
-      details.note,
+    return sortRows(hostRows(record), order).map((row) => [
+      row.ip,
+      row.name,
+      row.details.manufacturer,
+      portList(listOpenPorts(row)),
+      row.details.tags.join(', '),
+      row.details.note,
       ...origin,
     ]);
   });

@@ -1,6 +1,6 @@
 import { portText } from '../ports/portSet';
 import { noOpenPortText } from '../results/describe';
-import type { HostRow } from '../results/hostRows';
+import { listOpenPorts, type HostRow } from '../results/hostRows';
 import type { Scan } from '../scanning/scan';
 import type { Words } from '../words';
 import { badge, bold, cell, headedTable, insideCell, quiet } from './blocks';
@@ -31,7 +31,7 @@ export function hostTable(scan: Scan, rows: readonly HostRow[], width: number, w
       return seeBelow;
     }
 
-    const ports = row.open.flatMap(({ port }) => badges.get(port) ?? []);
+    const ports = listOpenPorts(row).flatMap(({ port }) => badges.get(port) ?? []);
     const cells = [
       // Digits are no wider in bold.
       bold(cell(row.ip, WIDTHS.ip)),
@@ -42,7 +42,7 @@ export function hostTable(scan: Scan, rows: readonly HostRow[], width: number, w
       cell(manufacturer, WIDTHS.manufacturer),
       ports.length > 0
         ? inColumnOrBelow(portsTitle, WIDTHS.ports, (within) => fillLines(ports, insideCell(within)))
-        : quiet(cell(noOpenPortText(row, scan.portsSnapshot.length, words), WIDTHS.ports)),
+        : quiet(cell(noOpenPortText(row, words), WIDTHS.ports)),
       cell(tags.join(', '), WIDTHS.tags),
       inColumnOrBelow(noteTitle, noteWidth, (within) => cell(note, within)),
     ];

@@ -1,19 +1,14 @@
 import type { PortEntry } from '../ports/portSet';
-import { compareAddresses } from '../targets/addresses';
-import type { HostResult, PortState } from './host';
-import { hostRows, type HostRow, type ScanRecord } from './hostRows';
+import { sortByAddress } from '../targets/addresses';
+import type { HostResult } from './host';
+import { createRowMapper, type HostRow, type ScanRecord } from './hostRows';
 
 export type NotComparedReason = 'leftOut' | 'noRoute' | 'tooSlow' | 'phone' | 'otherPorts';
-
-export interface PortChange extends PortEntry {
-  /** The port's state in the scan where it wasn't open. */
-  otherState: Exclude<PortState, 'open'>;
-}
 
 /** `row` is from the later scan where the host is active there, and else from the earlier one. */
 export type HostChange =
   | { kind: 'new' | 'missing'; row: HostRow }
-  | { kind: 'opened' | 'closed'; row: HostRow; ports: PortChange[] }
+  | { kind: 'opened' | 'closed'; row: HostRow; ports: number[] }
   | { kind: 'notCompared'; row: HostRow; reason: NotComparedReason };
 
 export const CHANGE_KINDS = ['new', 'missing', 'opened', 'closed', 'notCompared'] as const;
@@ -27,64 +22,65 @@ export interface Comparison {
   unsharedPorts: PortEntry[];
 }
 
-function sideOf(record: ScanRecord) {
+/** Indexes `record` by IP address. */
+function indexScan(record: ScanRecord) {
   const { scan } = record;
-  const hosts = new Map(record.hosts.map((host) => [host.ip, host]));
-  const leftOut = new Set(scan.leftOut);
+  const hostsByIp = new Map(record.hosts.map((host) => [host.ip, host]));
+  const leftOutAddresses = new Set(scan.leftOut);
   return {
-    rows: new Map(hostRows(record).map((row) => [row.ip, row])),
     ports: new Set(scan.portsSnapshot.map(({ port }) => port)),
-    blindSpot(ip: string): NotComparedReason | null {
-      if (leftOut.has(ip)) return 'leftOut';
-      return ip === scan.phoneAddress ? 'phone' : (hosts.get(ip)?.caveat ?? null);
+    createRow: createRowMapper(record),
+    findActiveHost(ip: string): HostResult | undefined {
+      const host = hostsByIp.get(ip);
+      return host?.active ? host : undefined;
+    },
+    getNotComparedReason(ip: string): NotComparedReason | null {
+      if (leftOutAddresses.has(ip)) return 'leftOut';
+      return ip === scan.phoneAddress ? 'phone' : (hostsByIp.get(ip)?.caveat ?? null);
     },
   };
 }
 
-const BLIND_SPOTS = ['leftOut', 'phone', 'noRoute', 'tooSlow'] as const;
+const REASONS_BY_PRIORITY = ['leftOut', 'phone', 'noRoute', 'tooSlow'] as const;
 
 /** What changed between two completed scans of one range. The earlier one is always the baseline. */
 export function compareScans(a: ScanRecord, b: ScanRecord): Comparison {
   const [earlier, later] = a.scan.startedAt <= b.scan.startedAt ? [a, b] : [b, a];
-  const before = sideOf(earlier);
-  const after = sideOf(later);
-  const shared = (port: number) => before.ports.has(port) && after.ports.has(port);
+  const before = indexScan(earlier);
+  const after = indexScan(later);
+  const isSharedPort = (port: number) => before.ports.has(port) && after.ports.has(port);
 
-  const openOnlyIn = (row: HostRow, other: HostResult): PortChange[] =>
-    row.open
-      .filter(({ port }) => !other.openPorts.includes(port) && shared(port))
-      .map((entry) => ({
-        ...entry,
-        otherState: other.closedPorts.includes(entry.port) ? 'closed' : 'timeout',
-      }));
+  const subtractOpenPorts = (host: HostResult, otherHost: HostResult) =>
+    host.openPorts.filter((port) => !otherHost.openPorts.includes(port) && isSharedPort(port));
 
   function listChanges(row: HostRow): HostChange[] {
-    const spots = [before.blindSpot(row.ip), after.blindSpot(row.ip)];
-    const reason = BLIND_SPOTS.find((spot) => spots.includes(spot));
+    const reasons = [before.getNotComparedReason(row.ip), after.getNotComparedReason(row.ip)];
+    const reason = REASONS_BY_PRIORITY.find((candidate) => reasons.includes(candidate));
     if (reason) return [{ kind: 'notCompared', row, reason }];
 
-    const was = before.rows.get(row.ip);
-    const is = after.rows.get(row.ip);
-    if (!was || !is) {
-      const seenByBoth = row.host.openPorts.some(shared) || row.host.closedPorts.some(shared);
-      return [
-        seenByBoth
-          ? { kind: is ? 'new' : 'missing', row }
-          : { kind: 'notCompared', row, reason: 'otherPorts' },
-      ];
+    const earlierHost = before.findActiveHost(row.ip);
+    const laterHost = after.findActiveHost(row.ip);
+    if (!earlierHost || !laterHost) {
+      const hasSharedPortResponse =
+        row.host.openPorts.some(isSharedPort) || row.host.closedPorts.some(isSharedPort);
+      if (!hasSharedPortResponse) return [{ kind: 'notCompared', row, reason: 'otherPorts' }];
+      return [{ kind: laterHost ? 'new' : 'missing', row }];
     }
     return [
-      { kind: 'opened' as const, row, ports: openOnlyIn(is, was.host) },
-      { kind: 'closed' as const, row, ports: openOnlyIn(was, is.host) },
+      { kind: 'opened' as const, row, ports: subtractOpenPorts(laterHost, earlierHost) },
+      { kind: 'closed' as const, row, ports: subtractOpenPorts(earlierHost, laterHost) },
     ].filter(({ ports }) => ports.length > 0);
   }
 
-  const rowsByIp = new Map([...before.rows, ...after.rows]);
-  const sortedRows = [...rowsByIp.values()].sort((x, y) => compareAddresses(x.ip, y.ip));
+  const laterRows = later.hosts.filter((host) => host.active).map(after.createRow);
+  const earlierOnlyRows = earlier.hosts
+    .filter((host) => host.active && !after.findActiveHost(host.ip))
+    .map(before.createRow);
+  const sortedRows = sortByAddress([...laterRows, ...earlierOnlyRows]);
   const changesInIpOrder = a.scan.id === b.scan.id ? [] : sortedRows.flatMap(listChanges);
   const changes = CHANGE_KINDS.flatMap((kind) => changesInIpOrder.filter((change) => change.kind === kind));
   const unsharedPorts = [...earlier.scan.portsSnapshot, ...later.scan.portsSnapshot]
-    .filter(({ port }) => !shared(port))
+    .filter(({ port }) => !isSharedPort(port))
     .sort((x, y) => x.port - y.port);
   return { earlier, later, changes, unsharedPorts };
 }

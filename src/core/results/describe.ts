@@ -5,7 +5,7 @@ import { condenseAddresses } from '../targets/addresses';
 import type { Words } from '../words';
 import type { HostChange } from './compare';
 import { addressesWith } from './host';
-import type { HostRow, ScanRecord } from './hostRows';
+import { listOpenPorts, listPortEntries, type HostRow, type ScanRecord } from './hostRows';
 
 export type Fact = [label: string, value: string];
 
@@ -40,21 +40,28 @@ export const partialText = (scan: Scan, { t }: Words) =>
   });
 
 /** What to say of an active host that has no open port. */
-export const noOpenPortText = ({ host }: HostRow, portsChecked: number, { t }: Words) =>
-  t(host.closedPorts.length === portsChecked ? 'host.allClosed' : 'host.noneOpen');
+export const noOpenPortText = ({ host, scannedPorts }: HostRow, { t }: Words) =>
+  t(host.closedPorts.length === scannedPorts.length ? 'host.allClosed' : 'host.noneOpen');
 
 export function changeText(change: HostChange, { t }: Words): string {
-  const { open } = change.row;
+  const { row } = change;
+  const hasOpenPorts = row.host.openPorts.length > 0;
   switch (change.kind) {
     case 'new':
-      return open.length > 0 ? t('compare.isOpen', { ports: portList(open) }) : t('host.noneOpen');
+      return hasOpenPorts ? t('compare.isOpen', { ports: portList(listOpenPorts(row)) }) : t('host.noneOpen');
     case 'missing':
-      return open.length > 0 ? t('compare.wasOpen', { ports: portList(open) }) : t('compare.wasClosed');
+      return hasOpenPorts
+        ? t('compare.wasOpen', { ports: portList(listOpenPorts(row)) })
+        : t('compare.wasClosed');
     case 'opened':
-      return t('compare.openedPorts', { ports: portList(change.ports) });
+      return t('compare.openedPorts', { ports: portList(listPortEntries(row, change.ports)) });
     case 'closed': {
-      const ports = change.ports.map((port) => `${portText(port)} (${t(`compare.now.${port.otherState}`)})`);
-      return t('compare.closedPorts', { ports: ports.join(', ') });
+      const stateLabels = { closed: t('compare.now.closed'), timeout: t('compare.now.timeout') };
+      const portTexts = listPortEntries(row, change.ports).map((entry) => {
+        const state = row.host.closedPorts.includes(entry.port) ? 'closed' : 'timeout';
+        return `${portText(entry)} (${stateLabels[state]})`;
+      });
+      return t('compare.closedPorts', { ports: portTexts.join(', ') });
     }
     case 'notCompared':
       return t(`compare.reason.${change.reason}`);

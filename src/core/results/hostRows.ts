@@ -1,7 +1,7 @@
 import { NO_DETAILS, type Device, type DeviceDetails } from '../devices/device';
 import type { PortEntry } from '../ports/portSet';
 import type { Scan } from '../scanning/scan';
-import { listAddresses, toNumber } from '../targets/addresses';
+import { listAddresses, sortByAddress } from '../targets/addresses';
 import { requireTarget } from '../targets/parseTarget';
 import type { HostResult } from './host';
 import { fold } from './search';
@@ -18,8 +18,8 @@ export interface HostRow {
   ip: string;
   /** The user's name for the device, or else the looked-up one. */
   name: string | null;
-  /** In ascending order. */
-  open: PortEntry[];
+  /** The scan's ports in ascending order. All rows of a scan share this array. */
+  scannedPorts: readonly PortEntry[];
   isPhone: boolean;
   host: HostResult;
   details: DeviceDetails;
@@ -28,29 +28,34 @@ export interface HostRow {
 export const HOST_ORDERS = ['ip', 'name', 'openPorts'] as const;
 export type HostOrder = (typeof HOST_ORDERS)[number];
 
-/** The active hosts of a scan, in IP order. */
-export function hostRows({ scan, hosts, devices }: ScanRecord): HostRow[] {
+/** Returns a function that converts a host of `record` to its row. */
+export function createRowMapper({ scan, devices }: ScanRecord): (host: HostResult) => HostRow {
   const detailsByIp = new Map(devices.map((device) => [device.ip, device]));
-  const entries = new Map(scan.portsSnapshot.map((entry) => [entry.port, entry]));
-  return hosts
-    .filter((host) => host.active)
-    .map((host) => ({ host, rank: toNumber(host.ip) }))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ host }) => {
-      const details = detailsByIp.get(host.ip) ?? NO_DETAILS;
-      return {
-        ip: host.ip,
-        name: details.name ?? host.name,
-        open: host.openPorts
-          .map((port) => entries.get(port))
-          .filter((entry) => entry !== undefined)
-          .sort((a, b) => a.port - b.port),
-        isPhone: host.ip === scan.phoneAddress,
-        host,
-        details,
-      };
-    });
+  const scannedPorts = [...scan.portsSnapshot].sort((a, b) => a.port - b.port);
+  return (host) => {
+    const details = detailsByIp.get(host.ip) ?? NO_DETAILS;
+    return {
+      ip: host.ip,
+      name: details.name ?? host.name,
+      scannedPorts,
+      isPhone: host.ip === scan.phoneAddress,
+      host,
+      details,
+    };
+  };
 }
+
+/** The active hosts of a scan, in IP order. */
+export function hostRows(record: ScanRecord): HostRow[] {
+  const activeHosts = record.hosts.filter((host) => host.active);
+  return sortByAddress(activeHosts).map(createRowMapper(record));
+}
+
+/** Returns the entries of `row.scannedPorts` for `portNumbers`, in ascending order. */
+export const listPortEntries = (row: HostRow, portNumbers: readonly number[]) =>
+  row.scannedPorts.filter(({ port }) => portNumbers.includes(port));
+
+export const listOpenPorts = (row: HostRow) => listPortEntries(row, row.host.openPorts);
 
 /** The devices in a scan's range that have anything recorded, left-out and silent ones included. */
 export function devicesOf({ scan, devices }: ScanRecord): Device[] {
@@ -63,7 +68,7 @@ export function devicesOf({ scan, devices }: ScanRecord): Device[] {
 }
 
 export const countOpenPorts = (rows: readonly HostRow[]) =>
-  rows.reduce((sum, row) => sum + row.open.length, 0);
+  rows.reduce((sum, row) => sum + row.host.openPorts.length, 0);
 
 const SORT_KEY_DIGIT_COUNT = 20;
 
@@ -79,9 +84,14 @@ function sortByName(rows: readonly HostRow[]): HostRow[] {
   return [...namedRows, ...rows.filter((row) => !row.name)];
 }
 
+const nameOrderCache = new WeakMap<readonly HostRow[], readonly HostRow[]>();
+
 /** `rows` must be in IP order, which breaks ties. Unnamed rows sort last; open-port counts sort descending. */
 export function sortRows(rows: readonly HostRow[], order: HostOrder): readonly HostRow[] {
   if (order === 'ip') return rows;
-  if (order === 'openPorts') return [...rows].sort((a, b) => b.open.length - a.open.length);
-  return sortByName(rows);
+  if (order === 'openPorts')
+    return [...rows].sort((a, b) => b.host.openPorts.length - a.host.openPorts.length);
+  const sortedRows = nameOrderCache.get(rows) ?? sortByName(rows);
+  nameOrderCache.set(rows, sortedRows);
+  return sortedRows;
 }

@@ -1,4 +1,4 @@
-import { portText, type PortEntry } from '../ports/portSet';
+import { portText } from '../ports/portSet';
 import type { HostRow } from './hostRows';
 
 const PLAIN: Record<string, string> = { ß: 'ss', ø: 'o', æ: 'ae', œ: 'oe', ł: 'l', đ: 'd', ı: 'i', '’': "'" };
@@ -32,7 +32,8 @@ export function createMatcher(query: string): (foldedText: string) => boolean {
 
 const searchTextCache = new WeakMap<HostRow, string>();
 
-function getSearchText(row: HostRow): string {
+/** Returns the normalized text that a query is matched against. Cached per `row`. */
+export function getSearchText(row: HostRow): string {
   let searchText = searchTextCache.get(row);
   if (searchText === undefined) {
     const { name, manufacturer, note, tags } = row.details;
@@ -42,12 +43,9 @@ function getSearchText(row: HostRow): string {
   return searchText;
 }
 
-/** Returns the `rows` that match every word of `query`. Of `scannedPorts`, only a row's open ports match. */
-export function searchHosts(
-  rows: readonly HostRow[],
-  scannedPorts: readonly PortEntry[],
-  query: string,
-): readonly HostRow[] {
+/** Returns the `rows` of one scan that match every word of `query`. Only a row's open ports match. */
+export function searchHosts(rows: readonly HostRow[], query: string): readonly HostRow[] {
+  const scannedPorts = rows[0]?.scannedPorts ?? [];
   let matchingRows = rows;
   for (const containsWord of createWordPredicates(query)) {
     const matchingPorts = scannedPorts.filter((entry) => containsWord(fold(portText(entry))));

@@ -38,6 +38,14 @@ export function compareAddresses(a: string, b: string): number {
   return Number(isIpv6(a)) - Number(isIpv6(b)) || a.localeCompare(b);
 }
 
+/** Sorts the items of one scan, which has either IPv4 addresses or one IPv6 address. Parses each `ip` once. */
+export function sortByAddress<Item extends { ip: string }>(items: readonly Item[]): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: toNumber(item.ip) }))
+    .sort((a, b) => a.sortKey - b.sortKey)
+    .map(({ item }) => item);
+}
+
 /** Addresses in order, with neighbours joined into ranges such as `10.0.0.5–10.0.0.9`. */
 export function condenseAddresses(addresses: readonly string[]): string[] {
   const runs: { first: string; last: string }[] = [];
