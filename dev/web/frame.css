@@ -79,5 +79,5 @@
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
+  visibility: hidden;
 }
