@@ -2,7 +2,6 @@ import { CATALOGUE } from '../../src/core/ports/catalogue';
 import type { PortResult } from '../../src/core/results/host';
 import { hostResult } from '../../src/core/scanning/finding';
 import { newScan } from '../../src/core/scanning/lifecycle';
-import { MAX_BATCH_SIZE } from '../../src/core/scanning/scanStore';
 import { listAddresses } from '../../src/core/targets/addresses';
 import { requireTarget } from '../../src/core/targets/parseTarget';
 import type { Database, Sql } from '../../src/storage/database';
@@ -59,9 +58,7 @@ async function storeScan(sql: Sql, age: number) {
     const resolvedName = { name: `node-${(index * 389 + 500) % 1022}`, source: 'reverseDns' as const };
     return { host: hostResult(finding, large ? resolvedName : null), ports: finding.ports };
   });
-  for (let offset = 0; offset < hosts.length; offset += MAX_BATCH_SIZE) {
-    await insertHosts(sql, id, hosts.slice(offset, offset + MAX_BATCH_SIZE));
-  }
+  await insertHosts(sql, id, hosts);
 }
 
 /** Made-up past scans, to try and to time the screens on a full database. */

@@ -19,8 +19,8 @@ export async function insertHosts(sql: Sql, scanId: string, batch: readonly Host
     .flatMap((entry) =>
       entry.ports.map((result) => ({ ...result, id: sql.newId(), hostResultId: entry.id })),
     );
-  await hosts.insert(sql, ...hostRows);
-  await ports.insert(sql, ...portRows);
+  await hosts.insertAll(sql, hostRows);
+  await ports.insertAll(sql, portRows);
 }
 
 /** Every address that a scan has finished, active or not, in no particular order. */

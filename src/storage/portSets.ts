@@ -24,9 +24,9 @@ export async function savePortSet(sql: Sql, set: { id?: string; name: string; en
   } else {
     await sets.insert(sql, { id, name: set.name, builtIn: false, createdAt: Date.now() });
   }
-  await entries.insert(
+  await entries.insertAll(
     sql,
-    ...set.entries.map(({ port, label }, position) => ({
+    set.entries.map(({ port, label }, position) => ({
       id: sql.newId(),
       portSetId: id,
       position,

@@ -8,12 +8,12 @@ import { DEFAULT_PORT_SET_ID, portText } from '../../src/core/ports/portSet';
 import { readSettings } from '../../src/core/settings';
 import { NewerDatabaseError, openDatabase } from '../../src/storage/database';
 import { copyDevices, listDevices, listMarks, saveDevice } from '../../src/storage/devices';
-import { listPortResults } from '../../src/storage/hosts';
+import { insertHosts, listPortResults } from '../../src/storage/hosts';
 import { deletePortSet, listPortSets, savePortSet } from '../../src/storage/portSets';
 import { deleteProject, listProjects, saveProject } from '../../src/storage/projects';
-import { listScans, readScanRecord } from '../../src/storage/scans';
+import { insertScan, listScans, readScanRecord } from '../../src/storage/scans';
 import { listTargets } from '../../src/storage/targets';
-import { memoryDatabase } from '../support/records';
+import { host, memoryDatabase, record } from '../support/records';
 
 /** A database as the first release wrote it: one project with a port set, a target, a scan and a device. */
 async function firstFormat() {
@@ -165,4 +165,20 @@ describe('projects and port sets', () => {
     await write((sql) => deletePortSet(sql, DEFAULT_PORT_SET_ID));
     expect((await read(listPortSets))[0].entries).toHaveLength(10);
   });
+});
+
+test('inserts more rows than one statement can bind', async () => {
+  const { read, write } = await memoryDatabase();
+  const { scan } = record([]);
+  const ports = Array.from({ length: 64 }, (_, index) => ({ port: index + 1, state: 'open', latencyMs: 3 }));
+  const batch = Array.from({ length: 254 }, (_, index) => ({
+    host: host(`10.0.0.${index + 1}`, [1]),
+    ports,
+  }));
+  await write((sql) => insertScan(sql, scan));
+
+  await write((sql) => insertHosts(sql, scan.id, batch));
+
+  const [{ rowCount }] = await read((sql) => sql.all('SELECT count(*) AS rowCount FROM portResults'));
+  expect(rowCount).toBe(254 * 64);
 });

@@ -6,9 +6,12 @@ import { requireTarget } from '../targets/parseTarget';
 import { ProbeTimes } from './estimates';
 import { hostResult, isActive, type Finding } from './finding';
 import type { Scan } from './scan';
-import { MAX_BATCH_SIZE, type ScanStore } from './scanStore';
+import type { ScanStore } from './scanStore';
 
 const NAME_LIMIT_MS = 1000;
+
+/** Hosts per transaction. It bounds how long building one transaction's rows blocks the JavaScript thread. */
+export const MAX_BATCH_SIZE = 64;
 
 interface RecorderJob {
   store: ScanStore;
