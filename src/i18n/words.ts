@@ -3,11 +3,9 @@ import 'dayjs/locale/de';
 import duration from 'dayjs/plugin/duration';
 import type { ParseKeys } from 'i18next';
 import type { Words } from '../core/words';
-import { i18n } from '.';
+import { i18n, NUMBER_FORMATS, type Language } from '.';
 
 dayjs.extend(duration);
-
-export type Language = 'en' | 'de';
 
 export interface ScreenWords extends Words {
   language: Language;
@@ -21,13 +19,12 @@ export interface ScreenWords extends Words {
 
 export function wordsFor(language: Language): ScreenWords {
   const t = i18n.getFixedT(language);
-  const numbers = new Intl.NumberFormat(language);
   const format = (time: number, pattern: string) => dayjs(time).locale(language).format(pattern);
   return {
     language,
     // Core doesn't know the typed keys. A test checks that each one that it names exists.
     t: (key, values) => t(key as ParseKeys, { ...values }),
-    number: (value) => numbers.format(value),
+    number: (value) => NUMBER_FORMATS[language].format(value),
     date: (time) => format(time, t('format.date')),
     timestamp: (time) => format(time, t('format.timestamp')),
     when(time) {

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import de from '../../src/i18n/de.json';
 import en from '../../src/i18n/en.json';
 import { wordsFor } from '../../src/i18n/words';
@@ -53,4 +53,11 @@ test('dates and numbers follow the language', () => {
   ];
   expect(sample(wordsFor('en'))).toEqual(['5 March 2027', '1,022', '1,022 hosts', '1:02:05']);
   expect(sample(wordsFor('de'))).toEqual(['5. März 2027', '1.022', '1.022 Hosts', '1:02:05']);
+});
+
+test('interpolating a number reuses the number format', () => {
+  const constructorSpy = vi.spyOn(Intl, 'NumberFormat');
+  onTestFinished(() => constructorSpy.mockRestore());
+  expect(wordsFor('en').t('scans.hosts', { count: 4321 })).toBe('4,321 hosts');
+  expect(constructorSpy).not.toHaveBeenCalled();
 });

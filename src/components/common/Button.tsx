@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Palette, Tone } from '../../theme/colors';
 import { radius, space, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
@@ -48,7 +47,7 @@ export function Button(props: Props) {
     >
       <Inline style={styles.content}>
         {busy ? (
-          <ActivityIndicator size={18} color={color} aria-hidden />
+          <ActivityIndicator size="small" color={color} aria-hidden />
         ) : (
           shownIcon && <Icon name={shownIcon} color={color} size={compact ? 16 : 18} />
         )}
