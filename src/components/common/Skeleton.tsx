@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { column, radius, space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { Card } from './Card';
 
-export function Skeleton() {
+export const Skeleton = memo(function Skeleton() {
   const { t } = useTranslation();
   const bar = [styles.bar, { backgroundColor: usePalette().divider }];
   return (
@@ -17,7 +18,7 @@ export function Skeleton() {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { ...column, padding: space.l, gap: space.m },
