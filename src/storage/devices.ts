@@ -4,7 +4,17 @@ import { mergeDetails } from '../core/devices/merge';
 import type { Sql } from './database';
 import { table } from './table';
 
-const devices = table<Device>('devices', { tags: 'json', neverProbe: 'flag' });
+const devices = table<Device>('devices', {
+  id: 'text',
+  projectId: 'text',
+  ip: 'text',
+  name: 'text',
+  manufacturer: 'text',
+  note: 'text',
+  tags: 'json',
+  neverProbe: 'boolean',
+  updatedAt: 'number',
+});
 
 type DeviceKey = Pick<Device, 'projectId' | 'ip'>;
 

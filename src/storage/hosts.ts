@@ -4,11 +4,23 @@ import { table } from './table';
 
 // A host's row repeats which ports were open and closed, so that lists never read the port rows.
 const hosts = table<HostResult & { id: string; scanId: string }>('hostResults', {
-  active: 'flag',
+  scanId: 'text',
+  ip: 'text',
+  id: 'text',
+  active: 'boolean',
+  name: 'text',
+  nameSource: 'text',
+  caveat: 'text',
   openPorts: 'json',
   closedPorts: 'json',
 });
-const ports = table<PortResult & { id: string; hostResultId: string }>('portResults');
+const ports = table<PortResult & { id: string; hostResultId: string }>('portResults', {
+  hostResultId: 'text',
+  port: 'number',
+  id: 'text',
+  state: 'text',
+  latencyMs: 'number',
+});
 
 /** Inserts a row for each host in `batch`, and port rows for the active hosts only. */
 export async function insertHosts(sql: Sql, scanId: string, batch: readonly HostWithPorts[]) {

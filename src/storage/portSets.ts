@@ -2,8 +2,19 @@ import type { PortEntry, PortSet } from '../core/ports/portSet';
 import type { Sql } from './database';
 import { table } from './table';
 
-const sets = table<Omit<PortSet, 'entries'>>('portSets', { builtIn: 'flag' });
-const entries = table<PortEntry & { id: string; portSetId: string; position: number }>('portEntries');
+const sets = table<Omit<PortSet, 'entries'>>('portSets', {
+  id: 'text',
+  name: 'text',
+  builtIn: 'boolean',
+  createdAt: 'number',
+});
+const entries = table<PortEntry & { id: string; portSetId: string; position: number }>('portEntries', {
+  id: 'text',
+  portSetId: 'text',
+  position: 'number',
+  port: 'number',
+  label: 'text',
+});
 
 /** Default first, then the user's in the order that they were made. */
 export async function listPortSets(sql: Sql): Promise<PortSet[]> {

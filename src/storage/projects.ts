@@ -4,7 +4,15 @@ import { copyDevices, listDevices } from './devices';
 import { table } from './table';
 import { deleteTarget, listTargets, saveTarget } from './targets';
 
-const projects = table<Project>('projects');
+const projects = table<Project>('projects', {
+  id: 'text',
+  name: 'text',
+  site: 'text',
+  customer: 'text',
+  defaultPortSetId: 'text',
+  createdAt: 'number',
+  updatedAt: 'number',
+});
 
 type ProjectDraft = Omit<Project, 'id' | 'createdAt' | 'updatedAt'> & {
   id?: string;

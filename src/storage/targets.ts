@@ -3,7 +3,17 @@ import type { SavedTarget } from '../core/targets/savedTarget';
 import type { Sql } from './database';
 import { table } from './table';
 
-const targets = table<SavedTarget>('targets', { untickedPorts: 'json' });
+const targets = table<SavedTarget>('targets', {
+  id: 'text',
+  projectId: 'text',
+  label: 'text',
+  input: 'text',
+  kind: 'text',
+  hostCount: 'number',
+  excludeInput: 'text',
+  portSetId: 'text',
+  untickedPorts: 'json',
+});
 
 export const deleteTarget = targets.remove;
 

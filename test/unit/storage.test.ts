@@ -182,3 +182,12 @@ test('inserts more rows than one statement can bind', async () => {
   const [{ rowCount }] = await read((sql) => sql.all('SELECT count(*) AS rowCount FROM portResults'));
   expect(rowCount).toBe(254 * 64);
 });
+
+test.each(['["not", "an array"]', 'true', '007', 'a\\b "c"\n\t\u0001', 'Kühlung 冷却 🔧'])(
+  'reads the text %j back unchanged',
+  async (text) => {
+    const { read, write } = await memoryDatabase();
+    await write((sql) => saveDevice(sql, { projectId: null, ip: '10.0.0.1' }, { note: text, tags: [text] }));
+    expect(await read((sql) => listDevices(sql, null))).toMatchObject([{ note: text, tags: [text] }]);
+  },
+);
