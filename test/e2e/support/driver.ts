@@ -102,9 +102,25 @@ export class Driver {
     await expect(this.heading(name)).toBeVisible();
   }
 
+  /** Scrolls a virtualized list down from its top until `row` is mounted. */
+  async scrollToRow(row: Locator) {
+    const { width, height } = this.page.viewportSize();
+    await this.page.mouse.move(width / 2, height / 2);
+    await this.page.mouse.wheel(0, -100_000);
+    await expect(async () => {
+      if ((await row.count()) === 0) await this.page.mouse.wheel(0, height / 2);
+      await expect(row).toBeAttached({ timeout: 200 });
+    }).toPass({ intervals: [0], timeout: 20_000 });
+  }
+
+  async openHost(ip: string) {
+    await this.scrollToRow(this.host(ip));
+    await this.host(ip).click();
+  }
+
   /** From Results and back. */
   async describe(ip: string, details: Partial<Record<'name' | 'manufacturer' | 'tags' | 'note', string>>) {
-    await this.host(ip).click();
+    await this.openHost(ip);
     await this.row(this.t('device.manufacturer'));
     for (const key of ['name', 'manufacturer', 'tags', 'note'] as const) {
       if (details[key]) await this.field(this.t(`device.${key}`)).fill(details[key]);
@@ -115,7 +131,7 @@ export class Driver {
 
   /** From Results and back. */
   async markNeverProbe(ip: string) {
-    await this.host(ip).click();
+    await this.openHost(ip);
     await this.checkbox(this.t('device.neverProbe')).click();
     await expect(this.button(this.t('host.checkAgain'))).toBeDisabled();
     await this.back();

@@ -107,7 +107,7 @@ async function premiumJob(app: Driver, look: Look) {
     note: 'Spare patch lead on port 7.',
   });
   await app.markNeverProbe('192.168.1.1');
-  await app.host('192.168.1.2').click();
+  await app.openHost('192.168.1.2');
   await look('host-detail');
   await app.row(t('device.tags'));
   await look('device-editor');
