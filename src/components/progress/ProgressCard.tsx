@@ -1,10 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { percentDone } from '../../core/scanning/lifecycle';
 import type { Scan } from '../../core/scanning/scan';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWords } from '../../providers/WordsProvider';
-import { useAppSelector } from '../../store';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -16,12 +16,16 @@ import { STATUS_TONES } from '../scans/ScanStatusBadge';
 
 const SPOKEN_STEP = 20;
 
-export function ProgressCard({ scan }: { scan: Scan }) {
+interface Props {
+  scan: Scan;
+  currentIp: string | null;
+  etaMs: number | null;
+}
+
+export const ProgressCard = memo(function ProgressCard({ scan, currentIp, etaMs }: Props) {
   const { t } = useTranslation();
   const { number, clock } = useWords();
   const running = scan.status === 'running';
-  const currentIp = useAppSelector(({ live }) => (running ? live.currentIp : null));
-  const etaMs = useAppSelector(({ live }) => (running ? live.etaMs : null));
   const percent = percentDone(scan);
   const status = t(`status.${scan.status}`);
   const spoken = t('scans.statusAt', {
@@ -61,6 +65,6 @@ export function ProgressCard({ scan }: { scan: Scan }) {
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ headline: { alignItems: 'baseline' } });
