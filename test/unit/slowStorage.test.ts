@@ -8,7 +8,7 @@ const TARGET = '10.0.0.0/25';
 const HOST_COUNT = 126;
 
 /** Scans `TARGET`, where every address responds, with each `addHosts` call delayed by `writeDelayMs`. */
-async function scanWithSlowStorage({ writeDelayMs }) {
+async function scanWithSlowStorage({ writeDelayMs, ports = [102, 502, 80] }) {
   const addresses = Array.from({ length: HOST_COUNT }, (_, index) => `10.0.0.${index + 1}`);
   const app = await rig(Object.fromEntries(addresses.map((ip) => [ip, { open: [502] }])));
   const { addHosts } = app.store;
@@ -16,7 +16,7 @@ async function scanWithSlowStorage({ writeDelayMs }) {
     await new Promise((resolve) => setTimeout(resolve, writeDelayMs));
     await addHosts(...args);
   });
-  const storedScan = await app.scan({ targetInput: TARGET });
+  const storedScan = await app.scan({ targetInput: TARGET, ports });
   const batchSizes = addHostsSpy.mock.calls.map(([, batch]) => batch.length);
   return { storedScan, batchSizes, events: app.events };
 }
@@ -35,6 +35,13 @@ test('slow storage saves every host once', async () => {
 test('hosts that finish during a write share the next transaction', async () => {
   const { batchSizes } = await scanWithSlowStorage({ writeDelayMs: 1000 });
   expect(batchSizes.length).toBeLessThan(HOST_COUNT / 10);
+});
+
+test('SQLite accepts a full batch of hosts with 64 ports each', async () => {
+  const ports = Array.from({ length: 64 }, (_, index) => index + 1);
+  const { storedScan, batchSizes } = await scanWithSlowStorage({ writeDelayMs: 30_000, ports });
+  expect(Math.max(...batchSizes)).toBe(MAX_BATCH_SIZE);
+  expect(storedScan.status).toBe('completed');
 });
 
 test('progress events continue while writes are pending after the last probe', async () => {
