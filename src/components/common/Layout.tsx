@@ -11,10 +11,8 @@ export function Inline({ gap = 's', style, ...rest }: Props) {
 }
 
 /** Side by side, going on to the next line when text is long or large. `spread` pushes the ends apart. */
-export function Wrap({ gap = 's', spread, style, ...rest }: Props & { spread?: boolean }) {
-  return (
-    <View {...rest} style={[styles.inline, gapStyles[gap], styles.wrap, spread && styles.spread, style]} />
-  );
+export function Wrap({ spread, style, ...rest }: Props & { spread?: boolean }) {
+  return <Inline {...rest} style={[styles.wrap, spread && styles.spread, style]} />;
 }
 
 /** Takes the room that its neighbours in an `Inline` leave. */
