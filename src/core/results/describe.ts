@@ -4,7 +4,7 @@ import type { Scan } from '../scanning/scan';
 import { condenseAddresses } from '../targets/addresses';
 import type { Words } from '../words';
 import type { HostChange } from './compare';
-import { addressesWith } from './host';
+import { addressesWith, portState, type PortState } from './host';
 import { listOpenPorts, listPortEntries, type HostRow, type ScanRecord } from './hostRows';
 
 export type Fact = [label: string, value: string];
@@ -56,11 +56,13 @@ export function changeText(change: HostChange, { t }: Words): string {
     case 'opened':
       return t('compare.openedPorts', { ports: portList(listPortEntries(row, change.ports)) });
     case 'closed': {
-      const stateLabels = { closed: t('compare.now.closed'), timeout: t('compare.now.timeout') };
-      const portTexts = listPortEntries(row, change.ports).map((entry) => {
-        const state = row.host.closedPorts.includes(entry.port) ? 'closed' : 'timeout';
-        return `${portText(entry)} (${stateLabels[state]})`;
-      });
+      const stateLabels: Partial<Record<PortState, string>> = {
+        closed: t('compare.now.closed'),
+        timeout: t('compare.now.timeout'),
+      };
+      const portTexts = listPortEntries(row, change.ports).map(
+        (entry) => `${portText(entry)} (${stateLabels[portState(row.host, entry.port)]})`,
+      );
       return t('compare.closedPorts', { ports: portTexts.join(', ') });
     }
     case 'notCompared':
