@@ -13,5 +13,6 @@ export function useMatchingRows(rows: readonly HostRow[], order: HostOrder, quer
     return () => cancelIdleCallback(callbackId);
   }, [rows]);
 
-  return useMemo(() => searchHosts(sortRows(rows, order), query), [rows, order, query]);
+  const sortedRows = useMemo(() => sortRows(rows, order), [rows, order]);
+  return useMemo(() => searchHosts(sortedRows, query), [sortedRows, query]);
 }
